@@ -1,0 +1,15 @@
+// The order is also the column order of vocabulary/labels/.
+export const LANGUAGES =
+  "en tr es pt fr de it nl pl cs sk ro hu hr sv da nb fi ca el ru uk bg sr ar fa he hi bn th vi id ms ja ko zh".split(
+    " "
+  );
+
+export const RIGHT_TO_LEFT_LANGUAGES = ["ar", "fa", "he"];
+
+const OTHER_CODES = { no: "nb", nn: "nb", iw: "he", in: "id" };
+
+/** The first of these BCP 47 tags ("pt-BR") that we support, or English. */
+export function firstSupportedLanguage(tags) {
+  const codes = tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
+  return codes.map((code) => OTHER_CODES[code] ?? code).find((c) => LANGUAGES.includes(c)) ?? "en";
+}
