@@ -1,0 +1,25 @@
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const HOUR = 60 * MINUTE;
+
+export const MAX_FILE_MEGABYTES = 200;
+export const MAX_VIDEO_MINUTES = 5;
+export const MAX_PICTURE_MEGAPIXELS = 100;
+
+export const MAX_TAG_LENGTH = 40;
+export const MAX_COLLECTION_NAME_LENGTH = 40;
+export const MAX_LINK_TITLE_LENGTH = 300;
+
+export const MAX_QUERY_LENGTH = 200;
+export const SEARCH_DEBOUNCE_MS = 150;
+
+export const MAX_FRAMES = 3;
+export const FRAME_LONG_EDGE = 1024;
+export const FRAME_JPEG_QUALITY = 0.7;
+export const MAX_TAGS_BY_MODEL_TIER = { standard: 5, advanced: 25 };
+
+export const SIGN_IN_TIMEOUT_MS = 8 * SECOND;
+export const TAG_ATTEMPTS_BEFORE_FAILED = 3;
+export const TAG_BACKOFF_MS = [30 * SECOND, 5 * MINUTE, HOUR];
+
+export const ENTITLEMENT_GRACE_MS = 7 * 24 * HOUR;
