@@ -23,3 +23,6 @@ export const TAG_ATTEMPTS_BEFORE_FAILED = 3;
 export const TAG_BACKOFF_MS = [30 * SECOND, 5 * MINUTE, HOUR];
 
 export const ENTITLEMENT_GRACE_MS = 7 * 24 * HOUR;
+
+export const TAG_TIMEOUT_MS = MINUTE;
+export const QUOTA_WAIT_MS = { usual: HOUR, longest: 24 * HOUR };
