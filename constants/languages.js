@@ -13,3 +13,42 @@ export function firstSupportedLanguage(tags) {
   const codes = tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
   return codes.map((code) => OTHER_CODES[code] ?? code).find((c) => LANGUAGES.includes(c)) ?? "en";
 }
+
+export const LANGUAGE_NAMES = {
+  en: "English",
+  tr: "Türkçe",
+  es: "Español",
+  pt: "Português",
+  fr: "Français",
+  de: "Deutsch",
+  it: "Italiano",
+  nl: "Nederlands",
+  pl: "Polski",
+  cs: "Čeština",
+  sk: "Slovenčina",
+  ro: "Română",
+  hu: "Magyar",
+  hr: "Hrvatski",
+  sv: "Svenska",
+  da: "Dansk",
+  nb: "Norsk bokmål",
+  fi: "Suomi",
+  ca: "Català",
+  el: "Ελληνικά",
+  ru: "Русский",
+  uk: "Українська",
+  bg: "Български",
+  sr: "Српски",
+  ar: "العربية",
+  fa: "فارسی",
+  he: "עברית",
+  hi: "हिन्दी",
+  bn: "বাংলা",
+  th: "ไทย",
+  vi: "Tiếng Việt",
+  id: "Bahasa Indonesia",
+  ms: "Bahasa Melayu",
+  ja: "日本語",
+  ko: "한국어",
+  zh: "中文"
+};
