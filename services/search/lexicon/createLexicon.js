@@ -1,0 +1,3 @@
+export function createLexicon(readBytes) {
+  return { open: readBytes };
+}
