@@ -1,3 +1,5 @@
+import createTurns from "../createTurns.js";
+
 const CURRENT = "account.current";
 const RETIRED = "account.retired";
 const FIRST_RUN_MARKER = "account.installed";
@@ -7,14 +9,11 @@ const FIRST_RUN_MARKER = "account.installed";
  * Calls run one at a time, so a sign-in that ends late cannot bring back a retired account.
  */
 export function createCredentials({ secrets, preferences, uuid }) {
-  let previous = Promise.resolve();
+  const takeTurn = createTurns();
   const inTurn =
     (work) =>
-    (...parameters) => {
-      const result = previous.then(() => work(...parameters));
-      previous = result.catch(() => {});
-      return result;
-    };
+    (...parameters) =>
+      takeTurn(() => work(...parameters));
 
   async function read(key) {
     const text = await secrets.get(key);
