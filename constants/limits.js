@@ -26,3 +26,11 @@ export const ENTITLEMENT_GRACE_MS = 7 * 24 * HOUR;
 
 export const TAG_TIMEOUT_MS = MINUTE;
 export const QUOTA_WAIT_MS = { usual: HOUR, longest: 24 * HOUR };
+
+export const MAX_LINK_LENGTH = 4096;
+export const MAX_LINK_PAGE_MEGABYTES = 2;
+export const MAX_LINK_PICTURE_MEGABYTES = 10;
+export const LINK_SILENCE_TIMEOUT_MS = 8 * SECOND;
+export const LINK_DOWNLOAD_TIMEOUT_MS = 2 * MINUTE;
+export const LINK_SAVE_WAIT_MS = 2 * SECOND;
+export const LINK_PREVIEW_TRIES = 3;

@@ -1,8 +1,10 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import openNodeDatabase from "./nodeDatabase.js";
+import createNodeFiles from "./nodeFiles.js";
+import { pictures, videos } from "./nodeMedia.js";
 
 function createMemoryStore() {
   const values = new Map();
@@ -27,6 +29,10 @@ export async function openNodeDevice({ directory, ...overrides } = {}) {
   return {
     directory: root,
     db,
+    files: createNodeFiles(join(root, "files")),
+    pictures,
+    videos,
+    digest: async (bytes) => createHash("sha256").update(bytes).digest(),
     uuid: randomUUID,
     fetch: (...request) => fetch(...request),
     clock: {

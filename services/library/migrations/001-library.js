@@ -10,6 +10,9 @@ CREATE TABLE items (
   sourceApp TEXT,
   sourceUrl TEXT,
   linkTitle TEXT,
+  linkKey TEXT,
+  previewTriesLeft INTEGER NOT NULL DEFAULT 0,
+  backdrop TEXT,
   width INTEGER NOT NULL DEFAULT 0,
   height INTEGER NOT NULL DEFAULT 0,
   durationSec REAL,
@@ -25,6 +28,8 @@ CREATE TABLE items (
 );
 CREATE INDEX itemsByMediaType ON items (mediaType, seq);
 CREATE INDEX itemsBySends ON items (sendCount, lastSentAt) WHERE sendCount > 0;
+CREATE UNIQUE INDEX itemsByLink ON items (linkKey) WHERE linkKey IS NOT NULL;
+CREATE INDEX itemsWithoutPreview ON items (seq) WHERE previewTriesLeft > 0;
 CREATE INDEX itemsThatFailed ON items (seq) WHERE tagStatus = 'failed';
 
 CREATE TABLE tags (
@@ -69,6 +74,10 @@ CREATE TABLE tagJobs (
   isBacklog INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX tagJobsInOrder ON tagJobs (isBacklog, nextTryAt);
+
+CREATE TABLE looseFiles (path TEXT PRIMARY KEY) WITHOUT ROWID;
+
+CREATE TABLE chores (name TEXT PRIMARY KEY) WITHOUT ROWID;
 
 CREATE TABLE recentSearches (
   query TEXT PRIMARY KEY,

@@ -1,0 +1,44 @@
+import { openAsBlob } from "node:fs";
+import { mkdir, open, readdir, rm, stat } from "node:fs/promises";
+import { dirname, join } from "node:path";
+
+/** The device's files in a folder. An incoming file is a Blob or a path. */
+export default function createNodeFiles(root) {
+  async function blobAt(path, type) {
+    await stat(path);
+    return openAsBlob(path, { type });
+  }
+
+  const reference = (path) => blobAt(join(root, path), path.endsWith(".jpg") ? "image/jpeg" : "");
+
+  async function writeParts(path, produce) {
+    await mkdir(dirname(join(root, path)), { recursive: true });
+    const file = await open(join(root, path), "w");
+    try {
+      await produce((bytes) => file.writeFile(bytes));
+    } finally {
+      await file.close();
+    }
+  }
+
+  const copy = (source, path) => writeParts(path, (append) => append(source.stream()));
+
+  return {
+    reference,
+    writeParts,
+    copy,
+    incoming: async (file) => (typeof file === "string" ? blobAt(file) : file),
+    read: async (source, offset, length) =>
+      new Uint8Array(await source.slice(offset, offset + length).arrayBuffer()),
+    write: (path, bytes) => writeParts(path, (append) => append(bytes)),
+    lend: async (path, copyPath) => {
+      await copy(await reference(path), copyPath);
+      return reference(copyPath);
+    },
+    list: (folder) => readdir(join(root, folder)).catch(() => []),
+    remove: (path) => rm(join(root, path), { recursive: true, force: true }),
+    discard: async (file) => typeof file === "string" && rm(file, { force: true }),
+    forgetCachedPictures: async () => {},
+    clearCaches: async () => {}
+  };
+}
