@@ -2,7 +2,7 @@ import { rebuildSearchIndex } from "../search/searchIndex.js";
 import { isDatabaseDamage } from "./failures.js";
 import { IN_LIST } from "./sql.js";
 
-const TEMPORARY_FOLDER = "tmp";
+export const TEMPORARY_FOLDER = "tmp";
 const FOLDERS = ["media", "thumbs", TEMPORARY_FOLDER];
 
 export const originalPath = (name, extension) => `media/${name}.${extension}`;

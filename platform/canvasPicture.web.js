@@ -1,0 +1,30 @@
+import { wholeOf } from "../services/media/geometry.js";
+
+/** Anything that a canvas can draw, as the picture that services/media/stills.js describes. */
+export default function canvasPicture(image, { width, height }, close) {
+  function draw(region, size, backdrop) {
+    const canvas = new OffscreenCanvas(size.width, size.height);
+    const context = canvas.getContext("2d", { willReadFrequently: true });
+    if (backdrop) {
+      context.fillStyle = backdrop;
+      context.fillRect(0, 0, size.width, size.height);
+    }
+    context.imageSmoothingQuality = "medium";
+    const from = [region.left, region.top, region.width, region.height];
+    context.drawImage(image, ...from, 0, 0, size.width, size.height);
+    return context;
+  }
+
+  return {
+    width,
+    height,
+    close,
+    pixels: async (size) =>
+      draw(wholeOf({ width, height }), size).getImageData(0, 0, size.width, size.height).data,
+    async jpeg({ region, size, quality, backdrop }) {
+      const { canvas } = draw(region, size, backdrop);
+      const blob = await canvas.convertToBlob({ type: "image/jpeg", quality });
+      return new Uint8Array(await blob.arrayBuffer());
+    }
+  };
+}

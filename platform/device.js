@@ -1,0 +1,42 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomUUID } from "expo-crypto";
+import { asRefusal } from "../services/library/failures.js";
+import backendUrl from "./backend";
+import openDatabase from "./database";
+import digest from "./digest";
+import files from "./files";
+import lexicon from "./lexicon";
+import network from "./network";
+import pictures from "./pictures";
+import secrets from "./secrets";
+import videos from "./videos";
+
+/**
+ * Everything that the services need of a phone or a browser. Fails with a Refusal.
+ * In a second tab it calls `onWaitingForOtherTab`, and carries on once the first has closed.
+ */
+export async function openDevice({ onWaitingForOtherTab } = {}) {
+  const db = await openDatabase({ onWaitingForOtherTab }).catch((error) => {
+    throw asRefusal(error);
+  });
+  return {
+    db,
+    files,
+    pictures,
+    videos,
+    digest,
+    uuid: () => randomUUID(),
+    // Wrapped, because a browser's own functions throw when called as another object's methods.
+    fetch: (url, init) => fetch(url, init),
+    clock: {
+      now: () => Date.now(),
+      setTimeout: (callback, delay) => setTimeout(callback, delay),
+      clearTimeout: (timer) => clearTimeout(timer)
+    },
+    preferences: AsyncStorage,
+    secrets,
+    network,
+    backendUrl,
+    lexicon
+  };
+}
