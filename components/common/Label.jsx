@@ -1,0 +1,25 @@
+import { StyleSheet, Text } from "react-native";
+import { FONTS } from "../../constants/theme.js";
+import { TEXT_ALIGN_START } from "../../platform/layoutDirection";
+import { useColors } from "./themed";
+
+/** All text. `kind` is one of the styles below and `color` a name from the palette. */
+export default function Label({ kind = "body", color = "text", centered, style, ...props }) {
+  const placement = {
+    color: useColors()[color],
+    textAlign: centered ? "center" : TEXT_ALIGN_START
+  };
+  const role = kind === "title" || kind === "heading" ? "heading" : undefined;
+  return <Text role={role} style={[styles[kind], placement, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 30 },
+  heading: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 26 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
+  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+  chip: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+  wordmark: { fontFamily: FONTS.script, fontSize: 30, lineHeight: 38 }
+});

@@ -1,0 +1,44 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { setFilter } from "../../store/browsing";
+import { useCountsQuery } from "../../store/queries";
+import Button from "../common/Button";
+import CenteredCard from "../common/CenteredCard";
+import LoadFailure from "../common/LoadFailure";
+import PagedGrid from "../media/PagedGrid";
+import MostSent from "./MostSent";
+import ResultGrid from "./ResultGrid";
+import useResults from "./useResults";
+
+/** Results while there is a query, otherwise the newest items. */
+export default function LibraryContent({ isComposing }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { query, filter, isSearching } = useSelector((state) => state.browsing);
+  const { data: counts } = useCountsQuery(filter);
+  const { results, error, refetch } = useResults({ query, filter, isComposing });
+  const isFiltered = Boolean(filter.mediaType || filter.collectionId);
+
+  if (error) return <LoadFailure refusal={error} onRetry={refetch} />;
+  if (results?.items.length) return <ResultGrid {...results} />;
+  if (results || counts?.total === 0) {
+    return (
+      <CenteredCard message={t(results ? "search.noMatch" : "library.emptyFilter")}>
+        {isFiltered && (
+          <Button
+            kind="quiet"
+            label={t("library.showAll")}
+            onPress={() => dispatch(setFilter({}))}
+          />
+        )}
+      </CenteredCard>
+    );
+  }
+  return (
+    <PagedGrid
+      filter={filter}
+      count={counts?.total ?? 0}
+      header={isSearching && !isFiltered ? MostSent : null}
+    />
+  );
+}

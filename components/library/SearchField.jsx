@@ -1,0 +1,92 @@
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { SEARCH_DEBOUNCE_MS } from "../../constants/limits.js";
+import { RADIUS } from "../../constants/theme.js";
+import listenForComposition from "../../platform/listenForComposition";
+import { beginSearch, rememberSearch, setQuery } from "../../store/browsing";
+import Icon from "../common/Icon";
+import IconButton from "../common/IconButton";
+import Input from "../common/Input";
+import themed from "../common/themed";
+
+export default function SearchField({ onComposingChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  const field = useRef(null);
+  const query = useSelector((state) => state.browsing.query);
+  const isSearching = useSelector((state) => state.browsing.isSearching);
+  // What has been typed since the query last changed.
+  const [draft, setDraft] = useState(null);
+  const text = draft ?? query;
+
+  if (!isSearching && draft !== null) setDraft(null);
+
+  useEffect(() => listenForComposition(field.current, onComposingChange), [onComposingChange]);
+
+  useEffect(() => {
+    if (draft === null) return undefined;
+    const timer = setTimeout(() => {
+      dispatch(setQuery(draft));
+      setDraft((latest) => (latest === draft ? null : latest));
+    }, SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [draft, dispatch]);
+
+  function type(typed) {
+    if (!isSearching) dispatch(beginSearch());
+    setDraft(typed);
+  }
+
+  function clear() {
+    setDraft(null);
+    dispatch(setQuery(""));
+    field.current.focus();
+  }
+
+  return (
+    <View role="search" style={styles.box}>
+      <Icon name="magnify" size={22} color="softText" />
+      <Input
+        ref={field}
+        testID="search-input"
+        aria-label={t("search.label")}
+        placeholder={t("search.placeholder")}
+        value={text}
+        onChangeText={type}
+        onFocus={() => dispatch(beginSearch())}
+        onSubmitEditing={() => dispatch(rememberSearch(text))}
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        style={styles.input}
+      />
+      {text !== "" && (
+        <IconButton
+          icon="close-circle"
+          size={18}
+          color="softText"
+          label={t("search.clear")}
+          onPress={clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) =>
+  StyleSheet.create({
+    box: {
+      flex: 1,
+      flexDirection: "row",
+      alignItems: "center",
+      paddingStart: 12,
+      borderRadius: RADIUS.field,
+      backgroundColor: colors.card
+    },
+    input: { flex: 1, paddingHorizontal: 8 }
+  })
+);

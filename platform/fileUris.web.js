@@ -1,0 +1,3 @@
+export const createUri = (file) => URL.createObjectURL(file);
+
+export const releaseUri = (uri) => URL.revokeObjectURL(uri);

@@ -1,0 +1,43 @@
+import { createSlice, nanoid } from "@reduxjs/toolkit";
+import Refusal from "../services/Refusal.js";
+
+/** The one short message at the foot of the screen, as a key of locales/ and its values. */
+const notice = createSlice({
+  name: "notice",
+  initialState: null,
+  reducers: {
+    notify: {
+      prepare: (key, values) => ({ payload: { id: nanoid(), key, values } }),
+      reducer: (_, { payload }) => payload
+    },
+    dismissNotice: () => null
+  }
+});
+
+export const { notify, dismissNotice } = notice.actions;
+export default notice;
+
+export const refusalOf = (error) =>
+  error instanceof Refusal ? { code: error.code, details: error.details } : { code: "unexpected" };
+
+export function notifyFailure(error) {
+  const { code, details } = refusalOf(error);
+  return notify(`refusal.${code}`, details);
+}
+
+/** A thunk whose failure is shown to the user. */
+export const attempt = (work) => async (dispatch, getState, services) => {
+  try {
+    return await work(services, dispatch, getState);
+  } catch (error) {
+    dispatch(notifyFailure(error));
+    return undefined;
+  }
+};
+
+/** A thunk for a form, which shows a refusal beside its field. Gives `{ value }` or `{ refusal }`. */
+export const submit = (work) => (_dispatch, _getState, services) =>
+  work(services).then(
+    (value) => ({ value }),
+    (error) => ({ refusal: refusalOf(error) })
+  );

@@ -1,0 +1,82 @@
+/** What a person does in the app. A file is Playwright's `{ name, mimeType, buffer }`. */
+export default function driveApp(page) {
+  const shown = (locator) => locator.filter({ visible: true });
+  const byId = (id) => shown(page.getByTestId(id));
+  const role = (kind, name, within = page) => shown(within.getByRole(kind, { name, exact: true }));
+  const dialog = page.getByRole("dialog").last();
+
+  /** Pastes `{ files }` or `{ text }`, as a browser's share sheet. */
+  const paste = ({ files = [], text }) =>
+    page.evaluate(
+      ([encodedFiles, pastedText]) => {
+        const clipboardData = new DataTransfer();
+        if (pastedText) clipboardData.setData("text/plain", pastedText);
+        for (const { name, mimeType, base64 } of encodedFiles) {
+          const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+          clipboardData.items.add(new File([bytes], name, { type: mimeType }));
+        }
+        document.body.dispatchEvent(new ClipboardEvent("paste", { clipboardData, bubbles: true }));
+      },
+      [files.map(({ buffer, ...file }) => ({ ...file, base64: buffer.toString("base64") })), text]
+    );
+
+  async function chooseFiles(button, files) {
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button.click()]);
+    await chooser.setFiles(files);
+  }
+
+  async function untilCount(id, count) {
+    if (count > 0)
+      await byId(id)
+        .nth(count - 1)
+        .waitFor();
+    await byId(id).nth(count).waitFor({ state: "detached" });
+  }
+
+  return {
+    page,
+    byId,
+    role,
+    paste,
+    chooseFiles,
+    untilCount,
+    tiles: byId("item-tile"),
+    text: (words) => shown(page.getByText(words, { exact: typeof words === "string" })).first(),
+    tap: (name) => role("button", name).click(),
+    tapInDialog: (name) => role("button", name, dialog).click(),
+    openTab: (name) => role("tab", name).or(role("link", name)).click(),
+    importFiles: (...files) => chooseFiles(role("button", "Import from photos"), files),
+    search: (query) => byId("search-input").fill(query),
+    tags: () => byId("tag-chip").allInnerTexts(),
+
+    async start() {
+      await byId("start").click();
+      await byId("search-input").waitFor();
+    },
+    async share(incoming) {
+      await paste(incoming);
+      await role("button", "Save", dialog).click();
+    },
+    async untilTagged(count) {
+      await untilCount("item-tile", count);
+      await untilCount("tagging-spinner", 0);
+    },
+    async openTile(index = 0) {
+      await byId("item-tile").nth(index).click();
+      await role("button", "Retag").waitFor();
+    },
+    longPress: (locator) => locator.click({ delay: 800 }),
+
+    /** The path of every file in the page's private storage. */
+    storedFiles: () =>
+      page.evaluate(async function list(folder, prefix = "") {
+        const paths = [];
+        for await (const [name, entry] of folder ?? (await navigator.storage.getDirectory())) {
+          paths.push(
+            ...(entry.kind === "file" ? [prefix + name] : await list(entry, `${prefix}${name}/`))
+          );
+        }
+        return paths;
+      })
+  };
+}
