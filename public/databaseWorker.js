@@ -15,7 +15,11 @@ self.sqlite3ApiConfig = {
 };
 
 // A pool that fails to start, for any reason, deletes its folder and the library with it.
-FileSystemDirectoryHandle.prototype.removeEntry = () => Promise.reject(new Error("Kept"));
+// Without its `recursive` option, this cannot remove a folder that holds anything.
+const { removeEntry } = FileSystemDirectoryHandle.prototype;
+FileSystemDirectoryHandle.prototype.removeEntry = function (name) {
+  return removeEntry.call(this, name);
+};
 
 importScripts("sqlite/sqlite3.js");
 

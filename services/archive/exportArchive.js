@@ -92,11 +92,13 @@ export default async function exportArchive({ device, storage }, { onProgress, s
   }
 
   try {
+    await storage.removeExports();
     await storage.writing(() =>
       files.writeParts(path, (append) =>
         writeLibrary(device, createZipWriter(files, append), { onProgress, stopIfCancelled })
       )
     );
+    storage.keepExport(folder);
     return { reference: await files.reference(path), name, dispose };
   } catch (error) {
     await dispose();

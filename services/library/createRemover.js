@@ -55,6 +55,7 @@ export default function createRemover({ device, events, storage }) {
     announce(ids);
     await storage.removeLoose(paths);
     for (const id of ids) await files.remove(storage.temporaryPath(id));
+    await storage.removeExports();
     await files.forgetCachedPictures();
   }
 

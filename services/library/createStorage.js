@@ -26,6 +26,7 @@ export const unmarkLoose = (tx, paths) =>
 export default function createStorage({ db, files, uuid }) {
   const launchFolder = `${TEMPORARY_FOLDER}/${uuid()}`;
   const writes = new Set();
+  const exportFolders = [];
   let erasing = Promise.resolve();
   let erasures = 0;
 
@@ -78,6 +79,13 @@ export default function createStorage({ db, files, uuid }) {
 
     /** A path that lasts no longer than this launch. */
     temporaryPath: (name) => `${launchFolder}/${name}`,
+
+    /** Notes a finished export's folder. It holds every item, so any deletion removes it. */
+    keepExport: (folder) => exportFolders.push(folder),
+
+    async removeExports() {
+      for (const folder of exportFolders.splice(0)) await files.remove(folder);
+    },
 
     /**
      * Runs `write()`, which creates `paths`, and then `commit(tx, written)`, which calls
