@@ -1,1 +1,40 @@
-export const TESSERACT_LANGUAGES = "rus ukr bul srp ell ara fas heb hin ben tha kor vie".split(" ");
+import { LANGUAGES } from "../../../constants/languages.js";
+
+/**
+ * The scripts that Tesseract reads because PP-OCR cannot, in the order in which they are tried.
+ * `models` names the Tesseract data for each language; the first is the one to probe with.
+ */
+export const TESSERACT_SCRIPTS = [
+  {
+    name: "Cyrillic",
+    letters: /\p{sc=Cyrillic}/gu,
+    models: { ru: "rus", uk: "ukr", bg: "bul", sr: "srp" },
+    resemblesLatin: true
+  },
+  { name: "Arabic", letters: /\p{scx=Arabic}/gu, models: { ar: "ara", fa: "fas" } },
+  { name: "Devanagari", letters: /\p{sc=Devanagari}/gu, models: { hi: "hin" } },
+  { name: "Bengali", letters: /\p{sc=Bengali}/gu, models: { bn: "ben" } },
+  { name: "Hangul", letters: /\p{sc=Hangul}/gu, models: { ko: "kor" } },
+  { name: "Thai", letters: /\p{sc=Thai}/gu, models: { th: "tha" } },
+  { name: "Hebrew", letters: /\p{sc=Hebrew}/gu, models: { he: "heb" } },
+  { name: "Greek", letters: /\p{sc=Greek}/gu, models: { el: "ell" }, resemblesLatin: true }
+];
+
+/** Latin, but PP-OCR has no class for most of its vowels. */
+export const VIETNAMESE = {
+  name: "Vietnamese",
+  letters: /\p{sc=Latin}/gu,
+  models: { vi: "vie" }
+};
+export const VIETNAMESE_ONLY_LETTERS = /[\u1ea0-\u1ef9ơư]/giu;
+
+export const TESSERACT_LANGUAGES = [...TESSERACT_SCRIPTS, VIETNAMESE].flatMap(({ models }) =>
+  Object.values(models)
+);
+
+export const PADDLE_SCRIPTS = ["Chinese", "Japanese"];
+
+export const LATIN_LANGUAGES = LANGUAGES.filter(
+  (language) =>
+    !["zh", "ja"].includes(language) && !TESSERACT_SCRIPTS.some(({ models }) => language in models)
+);

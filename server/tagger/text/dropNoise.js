@@ -1,0 +1,41 @@
+import { countLetters, countOf, readingOf } from "./reading.js";
+
+const MIN_CONFIDENCE = +process.env.MC || 0.7;
+const WIDE_LETTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
+const SITE =
+  /^\W*(https?:|www\.)|[\p{L}\d]{2}\.(com|net|org|ru|pl|de|es|br|ro|co|io|me|tv|app|cc)\W*($|\/)/iu;
+const HANDLE = /^\W?(@|[ur]\/|(fb|ig)[:/])\S/iu;
+const MEME_TOOL =
+  /img\s?f[li]ip|mematic|meme\s?(generator|center|crunch|droid|maker|base)|make\s?a\s?meme|quick\s?meme|ifunny|9gag|kapwing|cheezburger|shutterstock|getty\s?images/i;
+
+/** One frame's lines, without scenery read as text, stray marks and watermarks. */
+export function dropNoise(lines) {
+  const legible = lines
+    .map((line) => ({ ...line, reading: withoutStrayMarks(line.reading) }))
+    .filter(isLegible);
+  const tallest = Math.max(...legible.map(({ box }) => box.height));
+  return legible.filter((line) => !isWatermark(line, tallest));
+}
+
+function withoutStrayMarks({ words }) {
+  const isStray = ({ text, confidence }) =>
+    /^[^\p{L}\p{N}]*$/u.test(text) ? confidence < 0.9 || /[|_\\~^=]/.test(text) : confidence < 0.45;
+  return readingOf(words.filter((word) => !isStray(word)));
+}
+
+/** The shorter a reading, the likelier that it is chance, so the surer it has to be. */
+function isLegible({ reading: { text, confidence } }) {
+  const size = countLetters(text) + countOf(WIDE_LETTERS, text) + 0.7 * countOf(/\p{N}/gu, text);
+  return size >= 2 && confidence >= MIN_CONFIDENCE + Math.max(0, 7 - size) * 0.04;
+}
+
+/** An address or a name in small print or on the rim. As the caption itself, it stays. */
+function isWatermark({ reading: { text, words }, box, frame }, tallest) {
+  if (words.length > 4) return false;
+  const isSmall = box.height < 0.06 * Math.max(frame.width, frame.height);
+  if (MEME_TOOL.test(text)) return isSmall;
+  const isAddress =
+    words.some((word) => SITE.test(word.text)) || (words.length === 1 && HANDLE.test(text));
+  const isOnRim = Math.min(box.y, frame.height - box.y) < 0.08 * frame.height;
+  return isAddress && isSmall && (isOnRim || box.height < 0.7 * tallest);
+}
