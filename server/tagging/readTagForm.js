@@ -1,3 +1,4 @@
+import { finished } from "node:stream";
 import { MAX_FRAMES, MAX_LINK_TITLE_LENGTH } from "../../constants/limits.js";
 import ApiError from "../ApiError.js";
 
@@ -44,10 +45,11 @@ async function readParts(request) {
   return form;
 }
 
-/** A chunked body declares no length, so its bytes are counted as they come. */
-function rejectWhenTooLarge(stream) {
+/** The parser sees neither the size of a chunked body, nor a client that left before it began. */
+function rejectWhenTooLargeOrGone(stream) {
   let bytes = 0;
   return new Promise((_, reject) => {
+    finished(stream, (error) => error && reject(error));
     stream.on("data", ({ length }) => {
       const wasWithinLimit = bytes <= MAX_BODY_BYTES;
       bytes += length;
@@ -63,7 +65,7 @@ export async function readTagForm(request) {
   }
   if (Number(request.headers["content-length"]) > MAX_BODY_BYTES) throw bodyTooLarge();
   try {
-    return await Promise.race([readParts(request), rejectWhenTooLarge(request.raw)]);
+    return await Promise.race([readParts(request), rejectWhenTooLargeOrGone(request.raw)]);
   } catch (error) {
     throw explain(error);
   }

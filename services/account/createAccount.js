@@ -39,6 +39,8 @@ export function createAccount({ device }) {
     try {
       for (const retired of await credentials.retired()) {
         if (!(await device.network.isOnline())) throw new Error("Offline");
+        // A sign-in still on its way would create the account again after the deletion.
+        if (signingIn?.installId === retired.installId) await Promise.allSettled([signingIn.token]);
         await api.deleteAccount(retired);
         await credentials.forgetRetired(retired.installId);
       }

@@ -123,7 +123,7 @@ export function createTagQueue(services) {
   }
 
   function onLibraryEvent({ type }) {
-    if (type === "itemsAdded") resume();
+    if (type === "itemsAdded" || type === "tagJobsAdded") resume();
     if (type === "itemsRemoved") cancelFlightsOfDeletedItems();
   }
 
