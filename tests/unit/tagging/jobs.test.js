@@ -104,8 +104,8 @@ test("a backlog over quota is not uploaded item by item", async (t) => {
 test("an item that can never be tagged fails at once and holds up nothing", async (t) => {
   const world = await openQueue(t);
   const { withFrames } = world.library;
-  world.library.withFrames = (item, use) =>
-    item.id === "item-1" ? Promise.reject(new Error("undecodable")) : withFrames(item, use);
+  world.library.withFrames = (item, work) =>
+    item.id === "item-1" ? Promise.reject(new Error("undecodable")) : withFrames(item, work);
   world.answer((init) => (init.body.get("linkTitle") === "item-2" ? status(422) : tagged())(init));
   await world.add({ count: 5 });
   await world.clock.advance(0);

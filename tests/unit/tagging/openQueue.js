@@ -32,7 +32,7 @@ export async function openQueue(t) {
   const events = createEvents();
   const library = {
     ...(await openLibrary({ device, events })),
-    withFrames: (item, use) => use([new Blob([plainJpeg])])
+    withFrames: (item, work) => work([new Blob([plainJpeg])])
   };
   await library.tidied;
   let itemCount = 0;

@@ -113,7 +113,7 @@ test("deleting an item in mid-flight cancels its request and leaves nothing", as
 
 test("a link is tagged from its preview, and from nothing when it has none", async (t) => {
   const world = await openQueue(t);
-  world.library.withFrames = (item, use) => use([]);
+  world.library.withFrames = (item, work) => work([]);
   world.library.links = { completePreview: async (item) => item };
   await world.add({ mediaType: "link", hasTitle: false });
   world.library.links = { completePreview: async (item) => ({ ...item, linkTitle: "Fetched" }) };
