@@ -3,7 +3,13 @@ import { Image } from "expo-image";
 import { TEMPORARY_FOLDER } from "../services/library/createStorage.js";
 import { MEGABYTE } from "../services/media/bytes.js";
 import Refusal from "../services/Refusal.js";
-import { libraryFolder, removeIfPresent, removeWhatCanGo } from "./folders.js";
+import {
+  consume,
+  libraryFolder,
+  removeIfPresent,
+  removeWhatCanGo,
+  scratchFile
+} from "./folders.js";
 
 // The library's files on a phone. A reference is an expo-file-system File. Paths are relative,
 // because iOS moves the app's container when it is updated.
@@ -69,6 +75,20 @@ async function copy(source, path) {
 
 const reference = async (path) => existing(new File(...locate(path)));
 
+/**
+ * Android opens no handle on another app's content, so such a file is read from a copy. One past
+ * `maxBytes` is not copied, since its size is all that it takes to refuse it.
+ */
+async function withIncoming(uri, maxBytes, work) {
+  const file = existing(new File(uri));
+  if (!uri.startsWith("content:") || file.size > maxBytes) return work(file);
+  requireRoom(file.size);
+  return consume(scratchFile("bin").uri, async (readable) => {
+    await file.copy(readable);
+    return work(readable);
+  });
+}
+
 const sharedFolders = () => Object.values(Paths.appleSharedContainers);
 
 /** iOS gives the same file both with and without "/private". */
@@ -88,7 +108,7 @@ export default {
   writeParts,
   copy,
   forgetCachedPictures,
-  incoming: async (uri) => existing(new File(uri)),
+  withIncoming,
   write: async (path, bytes) => writeParts(path, (append) => append(bytes)),
 
   async read(source, offset, length) {

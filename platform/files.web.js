@@ -65,7 +65,7 @@ const reference = async (path) => (await fileAt(path)).getFile();
 export default {
   reference,
   writeParts,
-  incoming: async (file) => file,
+  withIncoming: async (file, _maxBytes, work) => work(file),
   read: async (source, offset, length) =>
     new Uint8Array(await source.slice(offset, offset + length).arrayBuffer()),
   write: (path, bytes) => writeParts(path, (append) => append(bytes)),

@@ -1,8 +1,8 @@
-import { Directory, Paths } from "expo-file-system";
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
 import storage from "../constants/storage.json";
 
-/** Pictures of our own making, on their way to the manipulator. */
-export const SCRATCH_FOLDER = "scratch";
+const SCRATCH_FOLDER = "scratch";
 
 /** Where native modules write their results. Each is removed after use, unless the app is killed. */
 const RESULT_FOLDERS = [
@@ -18,6 +18,23 @@ export const libraryFolder = () => new Directory(Paths.document, storage.library
 
 export function removeIfPresent(entry) {
   if (entry.exists) entry.delete();
+}
+
+/** A new name in the cache, for a file that lasts only as long as one `consume`. */
+export function scratchFile(extension) {
+  const folder = new Directory(Paths.cache, SCRATCH_FOLDER);
+  folder.create({ idempotent: true });
+  return new File(folder, `${randomUUID()}.${extension}`);
+}
+
+/** Runs `read` on a file in the cache, which is then removed. */
+export async function consume(uri, read) {
+  const file = new File(uri);
+  try {
+    return await read(file);
+  } finally {
+    removeIfPresent(file);
+  }
 }
 
 /** The system keeps some caches in use, and one that will not go must not keep the others. */

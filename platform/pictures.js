@@ -1,12 +1,10 @@
-import { randomUUID } from "expo-crypto";
-import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import UPNG from "upng-js";
 import { FORMATS } from "../services/media/formats.js";
 import { wholeOf } from "../services/media/geometry.js";
 import { openGif } from "../services/media/gifFrames.js";
 import { flattenToBmp, samplePixels } from "../services/media/rawPictures.js";
-import { removeIfPresent, SCRATCH_FOLDER } from "./folders.js";
+import { consume, scratchFile } from "./folders.js";
 
 // The manipulator turns pictures upright and writes no metadata, but it cannot show us pixels,
 // choose a frame or paint a background. For those, pixels pass through JavaScript.
@@ -18,16 +16,6 @@ async function render(source, edit) {
     return await context.renderAsync();
   } finally {
     context.release();
-  }
-}
-
-/** Runs `read` on a module's result file, which is then removed. */
-export async function consume(uri, read) {
-  const file = new File(uri);
-  try {
-    return await read(file);
-  } finally {
-    removeIfPresent(file);
   }
 }
 
@@ -59,8 +47,8 @@ function pictureOfPixels(raw) {
     pixels: async (size) => samplePixels(raw, size),
     async jpeg(view) {
       const bmp = await flattenToBmp(raw, view.backdrop);
-      return consume(new File(Paths.cache, SCRATCH_FOLDER, `${randomUUID()}.bmp`).uri, (file) => {
-        file.create({ intermediates: true });
+      return consume(scratchFile("bmp").uri, (file) => {
+        file.create();
         file.write(bmp);
         return encodeJpeg(file.uri, view);
       });

@@ -1,6 +1,7 @@
 import { createVideoPlayer } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
-import pictures, { consume } from "./pictures.js";
+import { consume } from "./folders.js";
+import pictures from "./pictures.js";
 
 const STALL_TIMEOUT_MS = 20000;
 

@@ -33,12 +33,12 @@ const restoreCover = (tx, { name, cover }) =>
   );
 
 /** Merges an exported archive into the library, and resolves to the same summary as `saveMany`. */
-export default async function importArchive(library, file, { onProgress, signal } = {}) {
+export default async function importArchive(library, reference, { onProgress, signal } = {}) {
   const { device, events, storage, saver } = library;
   const { files, uuid } = device;
   const wasErased = storage.watchErasure();
   const isCancelled = () => signal?.aborted || wasErased();
-  const archive = await openArchive(files, await files.incoming(file), isCancelled);
+  const archive = await openArchive(files, reference, isCancelled);
 
   async function save(entry, beforeCommit) {
     const source =

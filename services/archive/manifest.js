@@ -87,6 +87,9 @@ export function readItem(entry) {
   const file = readText(entry.file);
   const isLink = entry.mediaType === "link";
   const createdAt = readTime(entry.createdAt);
+  const modelTier = ["standard", "advanced"].includes(entry.modelTier) ? entry.modelTier : null;
+  // An item that was only waiting for its quota is "limited" too, but no model has seen it.
+  const isTagged = modelTier && FINISHED_STATUSES.includes(entry.tagStatus);
   insist(url !== undefined && (isLink ? url : file) && createdAt !== null);
   return {
     file,
@@ -101,8 +104,8 @@ export function readItem(entry) {
       createdAt,
       extractedText: readText(entry.text),
       detectedLanguage: readText(entry.language, MAX_LANGUAGE_LENGTH),
-      tagStatus: FINISHED_STATUSES.includes(entry.tagStatus) ? entry.tagStatus : "pending",
-      modelTier: ["standard", "advanced"].includes(entry.modelTier) ? entry.modelTier : null,
+      tagStatus: isTagged ? entry.tagStatus : "pending",
+      modelTier,
       sendCount: Number.isSafeInteger(entry.sendCount) ? Math.max(0, entry.sendCount) : 0,
       lastSentAt: readTime(entry.lastSentAt)
     }

@@ -1,5 +1,5 @@
 import { findLink } from "../links/urls.js";
-import examine from "../media/examine.js";
+import examine, { MAX_FILE_BYTES } from "../media/examine.js";
 import Refusal from "../Refusal.js";
 import runBatch from "./runBatch.js";
 
@@ -24,6 +24,7 @@ const nameOf = ({ name, file, text }) =>
  */
 export default function createIntake({ device, storage, saver, links }) {
   const { files } = device;
+  const withFile = ({ file }, work) => files.withIncoming(file, MAX_FILE_BYTES, work);
 
   async function discard({ file, isTemporary }) {
     // The system clears its caches in the end, so a copy that will not go must not fail a save.
@@ -33,7 +34,7 @@ export default function createIntake({ device, storage, saver, links }) {
   async function save(incoming, options = {}) {
     if (!incoming.file) return links.save(linkIn(incoming), incoming.title, options);
     try {
-      return await saver.saveFile(await files.incoming(incoming.file), options);
+      return await withFile(incoming, (reference) => saver.saveFile(reference, options));
     } finally {
       await discard(incoming);
     }
@@ -41,7 +42,7 @@ export default function createIntake({ device, storage, saver, links }) {
 
   async function inspect(incoming) {
     if (!incoming.file) return { mediaType: "link", url: linkIn(incoming) };
-    const { mediaType } = await examine(device, await files.incoming(incoming.file));
+    const { mediaType } = await withFile(incoming, (reference) => examine(device, reference));
     return { mediaType };
   }
 

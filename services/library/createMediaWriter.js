@@ -28,11 +28,19 @@ export default function createMediaWriter(device) {
     const thumbPath = thumbnailPath(name);
 
     async function write() {
-      await files.copy(reference, localPath);
-      // From the copy, since iOS picks a video's decoder by its extension and ours is right.
-      const copy = { ...media, reference: await files.reference(localPath) };
+      const copying = files.copy(reference, localPath);
+      // A video is read from the copy: iOS picks its decoder by the extension, and ours is right.
+      const source = media.format.isVideo
+        ? copying.then(() => files.reference(localPath))
+        : Promise.resolve(reference);
+      const drawing = source.then((from) =>
+        writeThumbnail({ ...media, reference: from }, thumbPath)
+      );
+      // Neither may still be writing when a failure of the other is cleaned up.
+      await Promise.allSettled([copying, drawing]);
+      await copying;
       return {
-        ...(await writeThumbnail(copy, thumbPath)),
+        ...(await drawing),
         mediaType: media.mediaType,
         mimeType: media.format.mimeType,
         durationSec: media.durationSec,

@@ -79,7 +79,10 @@ export async function openLibrary({ device, events }) {
       ...remover,
       copyForSending,
       exportArchive: (options) => exportArchive(base, options),
-      importArchive: (file, options) => importArchive({ ...base, saver }, file, options)
+      importArchive: (file, options) =>
+        device.files.withIncoming(file, Infinity, (reference) =>
+          importArchive({ ...base, saver }, reference, options)
+        )
     }),
     collections: refusing(createCollections(base)),
     links: { completePreview: links.completePreview },

@@ -19,7 +19,8 @@ const tidyTitle = (title) => cutTo(tidyLine(title), MAX_LINK_TITLE_LENGTH);
 export function sourceColumns(url, title) {
   const given = tidyTitle(title);
   // Some apps give the link as its own title, and titles are sent for tagging.
-  const linkTitle = given && !given.includes("://") ? given : plainTitleOf(url);
+  const isAddress = given.includes("://") || given.includes(`${siteOf(url)}/`);
+  const linkTitle = given && !isAddress ? given : plainTitleOf(url);
   return { sourceUrl: url, sourceApp: siteOf(url), linkKey: linkKeyOf(url), linkTitle };
 }
 

@@ -2,7 +2,6 @@ export const LIGHT_BACKDROP = "#ffffff";
 export const DARK_BACKDROP = "#000000";
 
 const OPAQUE = 255;
-const MIN_VISIBLE_RANGE = 16;
 /** Content this bright is lost on white, and content this dark is lost on black. */
 const NEARLY_WHITE = 200;
 const NEARLY_BLACK = 55;
@@ -28,9 +27,10 @@ export function chooseBackdrop(rgba) {
 
 export const greyLevelOf = (backdrop) => (backdrop === DARK_BACKDROP ? 0 : 255);
 
-/** True when RGBA pixels on their backdrop are one even colour, as before a fade-in. */
-export function isBlank(rgba, backdrop) {
+/** How far apart the colours of RGBA pixels on their backdrop are, from 0 (blank) to 255. */
+export function contrastOf(rgba, backdrop) {
   const behind = greyLevelOf(backdrop);
+  let contrast = 0;
   for (let channel = 0; channel < 3; channel++) {
     let lowest = 255;
     let highest = 0;
@@ -39,7 +39,7 @@ export function isBlank(rgba, backdrop) {
       lowest = Math.min(lowest, value);
       highest = Math.max(highest, value);
     }
-    if (highest - lowest >= MIN_VISIBLE_RANGE) return false;
+    contrast = Math.max(contrast, highest - lowest);
   }
-  return true;
+  return contrast;
 }

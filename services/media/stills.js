@@ -1,7 +1,7 @@
 import { FRAME_JPEG_QUALITY, FRAME_LONG_EDGE } from "../../constants/limits.js";
 import { FORMATS } from "./formats.js";
 import { fitWithin, frameIndexAt, slicesOf, thumbnailView, wholeOf } from "./geometry.js";
-import { chooseBackdrop, isBlank } from "./pixels.js";
+import { chooseBackdrop, contrastOf } from "./pixels.js";
 
 // Chooses the stills that stand for a file. The device only decodes and encodes:
 //   media    { reference, format, mediaType, durationSec? }
@@ -9,6 +9,8 @@ import { chooseBackdrop, isBlank } from "./pixels.js";
 // A picture is upright, and its JPEGs carry no metadata.
 
 const SAMPLE_EDGE = 64;
+/** Below this a frame is blank, or part of a fade. */
+const CLEAR_CONTRAST = 96;
 const THUMBNAIL_QUALITY = 0.8;
 const COPY_LONG_EDGE = 2048;
 const COPY_QUALITY = 0.92;
@@ -16,7 +18,7 @@ const COPY_QUALITY = 0.92;
 /** Seeking to the very end gives no frame. */
 const END_MARGIN_SECONDS = 0.1;
 
-// Positions from 0 to 1. Each list is tried in order until a frame is not blank.
+// Positions from 0 to 1. Each list is tried in order until a frame is clear.
 const COVER_POSITIONS = [0, 0.1, 0.25, 0.5, 0.75, 1];
 const START_MIDDLE_END = [
   [0, 0.1, 0.25],
@@ -49,28 +51,31 @@ async function using(opening, work) {
   }
 }
 
-/** Calls `work(picture, backdrop)` on the first frame that is not blank, else on the last tried. */
+/** Calls `work(picture, backdrop)` on the first clear frame, or else on the least faint one. */
 async function withVisibleFrame(clip, { format }, positions, work) {
-  const mayBeClear = !format.isVideo && format !== FORMATS.jpeg;
+  const mayBeTransparent = !format.isVideo && format !== FORMATS.jpeg;
   const candidates = clip.frameCount === 1 ? [0] : positions;
-  let lastFailure;
-  let blankPosition;
+  const hasChoice = candidates.length > 1;
+  let best;
+  let failure;
+
+  async function tryFrame(picture, position) {
+    if (!hasChoice && !mayBeTransparent) return work(picture, null);
+    const rgba = await picture.pixels(fitWithin(picture, SAMPLE_EDGE));
+    const backdrop = mayBeTransparent ? chooseBackdrop(rgba) : null;
+    const contrast = contrastOf(rgba, backdrop);
+    if (!hasChoice || contrast >= CLEAR_CONTRAST) return work(picture, backdrop);
+    if (!best || contrast > best.contrast) best = { position, contrast };
+  }
+
   for (const position of candidates) {
     // The end of a clip can be unreadable, or hold only sound, while the rest is good.
-    const opened = await clip.frameAt(position).catch((error) => void (lastFailure = error));
-    if (!opened) continue;
-    const result = await using(opened, async (picture) => {
-      const hasChoice = candidates.length > 1;
-      if (!hasChoice && !mayBeClear) return work(picture, null);
-      const rgba = await picture.pixels(fitWithin(picture, SAMPLE_EDGE));
-      const backdrop = mayBeClear ? chooseBackdrop(rgba) : null;
-      return hasChoice && isBlank(rgba, backdrop) ? undefined : work(picture, backdrop);
-    });
+    const opened = await clip.frameAt(position).catch((error) => void (failure = error));
+    const result = opened && (await using(opened, (picture) => tryFrame(picture, position)));
     if (result) return result;
-    blankPosition ??= position;
   }
-  if (blankPosition === undefined) throw lastFailure;
-  return withVisibleFrame(clip, { format }, [blankPosition], work);
+  if (!best) throw failure;
+  return withVisibleFrame(clip, { format }, [best.position], work);
 }
 
 const withCover = (device, media, work) =>

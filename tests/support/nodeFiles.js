@@ -27,7 +27,8 @@ export default function createNodeFiles(root) {
     reference,
     writeParts,
     copy,
-    incoming: async (file) => (typeof file === "string" ? blobAt(file) : file),
+    withIncoming: async (file, _maxBytes, work) =>
+      work(typeof file === "string" ? await blobAt(file) : file),
     read: async (source, offset, length) =>
       new Uint8Array(await source.slice(offset, offset + length).arrayBuffer()),
     write: (path, bytes) => writeParts(path, (append) => append(bytes)),
