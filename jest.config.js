@@ -4,6 +4,7 @@ const UNTRANSPILED = [
   "expo",
   "@expo",
   "standard-navigation",
+  "htmlparser2|entities|dom(handler|utils|elementtype|-serializer)",
   "immer",
   "@reduxjs",
   "react-redux"

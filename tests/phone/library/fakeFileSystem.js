@@ -1,0 +1,103 @@
+// expo-file-system on a temporary folder, refusing what its Swift and Kotlin sources refuse.
+import { fs, os, path } from "./node.js";
+
+const root = fs.mkdtempSync(path.join(os.tmpdir(), "meme-phone-"));
+const CONTENT = "content://provider/";
+
+export const pathOf = (uri) =>
+  uri.startsWith(CONTENT)
+    ? path.join(root, "otherApp", uri.slice(CONTENT.length))
+    : decodeURIComponent(uri.replace("file://", ""));
+
+class Entry {
+  constructor(base, ...parts) {
+    this.uri = [(base.uri ?? base).replace(/\/$/, ""), ...parts].join("/");
+  }
+  get path() {
+    return pathOf(this.uri);
+  }
+  get name() {
+    return path.basename(this.path);
+  }
+  get stats() {
+    return fs.statSync(this.path, { throwIfNoEntry: false });
+  }
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export class Directory extends Entry {
+  get exists() {
+    return Boolean(this.stats?.isDirectory());
+  }
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && idempotent) return;
+    if (this.exists) throw new Error("It already exists");
+    fs.mkdirSync(this.path, { recursive: intermediates });
+  }
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isFile() ? File : Directory)(this, entry.name));
+  }
+}
+
+export class File extends Entry {
+  get exists() {
+    return Boolean(this.stats?.isFile());
+  }
+  get size() {
+    return this.stats?.size ?? 0;
+  }
+  get parentDirectory() {
+    return new Directory(path.dirname(this.uri));
+  }
+  create({ overwrite = false } = {}) {
+    fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" });
+  }
+  write(bytes) {
+    fs.writeFileSync(this.path, bytes);
+  }
+  async bytes() {
+    return new Uint8Array(fs.readFileSync(this.path));
+  }
+  async copy(target, { overwrite = false } = {}) {
+    fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+  }
+  open(mode) {
+    if (this.uri.startsWith(CONTENT)) throw new Error("File handle is not supported");
+    const descriptor = fs.openSync(this.path, mode === "r" ? "r" : "r+");
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      writeBytes(bytes) {
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor)
+    };
+  }
+}
+
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
+
+const folder = (name) => new Directory(`file://${root}/${name}`);
+export const phoneRoot = new Directory(`file://${root}`);
+
+export const Paths = {
+  document: folder("documents"),
+  cache: folder("cache"),
+  appleSharedContainers: { "group.example": folder("shared") },
+  normalize: (uri) => new URL(uri).href
+};
+
+export function resetPhone() {
+  fs.rmSync(root, { recursive: true, force: true });
+  for (const name of ["documents", "cache", "shared", "otherApp"]) {
+    folder(name).create({ intermediates: true });
+  }
+  Paths.availableDiskSpace = 1e10;
+}
