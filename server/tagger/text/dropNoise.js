@@ -1,6 +1,7 @@
 import { countLetters, countOf, readingOf } from "./reading.js";
 
-const MIN_CONFIDENCE = +process.env.MC || 0.7;
+// Tesseract is less sure of a right reading than PP-OCR is of a wrong one.
+const MIN_CONFIDENCE = { paddle: 0.8, english: +process.env.MC || 0.7, otherScript: 0.55 };
 const WIDE_LETTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 const SITE =
   /^\W*(https?:|www\.)|[\p{L}\d]{2}\.(com|net|org|ru|pl|de|es|br|ro|co|io|me|tv|app|cc)\W*($|\/)/iu;
@@ -19,14 +20,16 @@ export function dropNoise(lines) {
 
 function withoutStrayMarks({ words }) {
   const isStray = ({ text, confidence }) =>
-    /^[^\p{L}\p{N}]*$/u.test(text) ? confidence < 0.9 || /[|_\\~^=]/.test(text) : confidence < 0.45;
+    /^[^\p{L}\p{N}]*$/u.test(text) ? confidence < 0.9 || /[|_\\~^=]/.test(text) : confidence < 0.3;
   return readingOf(words.filter((word) => !isStray(word)));
 }
 
 /** The shorter a reading, the likelier that it is chance, so the surer it has to be. */
-function isLegible({ reading: { text, confidence } }) {
+function isLegible({ reading: { text, confidence }, engine }) {
   const size = countLetters(text) + countOf(WIDE_LETTERS, text) + 0.7 * countOf(/\p{N}/gu, text);
-  return size >= 2 && confidence >= MIN_CONFIDENCE + Math.max(0, 7 - size) * 0.04;
+  const floor = MIN_CONFIDENCE[engine];
+  const needed = floor + ((0.97 - floor) * Math.max(0, 7 - size)) / 5;
+  return size >= 2 && confidence >= needed;
 }
 
 /** An address or a name in small print or on the rim. As the caption itself, it stays. */

@@ -19,7 +19,7 @@ export async function readWithEnglishData(frames, { tesseract, budget }) {
       // The boxes come best first, so a run of misses means that only scenery is left.
       queue.misses =
         reading?.confidence > 0.8 && countLetters(reading.text) > 2 ? 0 : queue.misses + 1;
-      if (reading) lines.push({ frame, box: boxes[turn], reading });
+      if (reading) lines.push({ frame, box: boxes[turn], engine: "english", reading });
     }
   }
   return lines;

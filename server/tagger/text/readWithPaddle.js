@@ -16,7 +16,12 @@ export async function readWithPaddle(frames, { detector, recogniser, budget }) {
     const attempts = [];
     for (const turned of directionsOf(box)) {
       if (!(await budget.spendOnPaddle(turned))) break;
-      attempts.push({ frame, box: turned, reading: await recogniser.readLine(frame, turned) });
+      attempts.push({
+        frame,
+        box: turned,
+        engine: "paddle",
+        reading: await recogniser.readLine(frame, turned)
+      });
     }
     if (attempts.length === 0) continue;
     lines.push(

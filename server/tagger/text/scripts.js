@@ -11,7 +11,16 @@ export const TESSERACT_SCRIPTS = [
     models: { ru: "rus", uk: "ukr", bg: "bul", sr: "srp" },
     resemblesLatin: true
   },
-  { name: "Arabic", letters: /\p{scx=Arabic}/gu, models: { ar: "ara", fa: "fas" } },
+  {
+    name: "Arabic",
+    letters: /\p{scx=Arabic}/gu,
+    models: { ar: "ara", fa: "fas" },
+    // The Arabic model is the surer of the two even on Persian, so what each one reads counts too.
+    signs: {
+      ara: /[ةأإ]|(?<!\p{L})(ال|(في|على)(?!\p{L}))/gu,
+      fas: /[پچژگ\u200c]|(?<!\p{L})(از|را|رو|که|در|این|است|یه|تو|وقتی)(?!\p{L})/gu
+    }
+  },
   { name: "Devanagari", letters: /\p{sc=Devanagari}/gu, models: { hi: "hin" } },
   { name: "Bengali", letters: /\p{sc=Bengali}/gu, models: { bn: "ben" } },
   { name: "Hangul", letters: /\p{sc=Hangul}/gu, models: { ko: "kor" } },

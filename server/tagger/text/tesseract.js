@@ -37,7 +37,8 @@ export async function openTesseract() {
   }
 
   /** Reads a plane from cleanLine: one line of dark text on white. */
-  function readLine({ data, width, height, shareAt }, language) {
+  function readLine({ data, width, height, from, to }, language) {
+    const shareAt = (x) => from + ((to - from) * x) / width;
     const reader = readers.get(language);
     const header = Buffer.from(`P5\n${width} ${height}\n255\n`);
     // The engine's file system is in memory.
