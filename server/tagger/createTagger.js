@@ -1,3 +1,4 @@
+import "./noTelemetry.js";
 import { availableParallelism } from "node:os";
 import { createModelStore } from "./createModelStore.js";
 import { createWorkerCaller } from "./workerCalls.js";

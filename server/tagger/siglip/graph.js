@@ -1,6 +1,6 @@
+import "../noTelemetry.js";
 import onnxProto from "onnx-proto";
 
-process.env.ORT_DISABLE_TELEMETRY = "1";
 const { default: ort } = await import("onnxruntime-node");
 
 const { AttributeProto, ModelProto, TensorProto } = onnxProto.onnx;
