@@ -3,15 +3,13 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
+import { removeIfPresent } from "./folders";
 
 const inbox = () => new Directory(Paths.cache, "incoming");
 
-function removeIfPresent(entry) {
-  if (entry.exists) entry.delete();
-}
-
 // The module names its copies after the originals, so the next "image.jpg" would overwrite this one.
 function takeCopy(copy, name) {
+  inbox().create({ idempotent: true });
   const target = new File(inbox(), `${randomUUID()}${copy.extension}`);
   copy.moveSync(target);
   return { file: target.uri, name, isTemporary: true };
@@ -50,7 +48,6 @@ function readIncomings(value) {
 export default function listenForShares({ onShare, onError }) {
   const key = getShareExtensionKey();
   removeIfPresent(inbox());
-  inbox().create();
 
   function receive({ value }) {
     ShareIntentModule.clearShareIntent(key);

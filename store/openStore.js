@@ -52,6 +52,8 @@ export default async function openStore({ onWaitingForOtherTab }) {
   services.events.subscribe(throttle(() => store.dispatch(readAgain()), REREAD_PERIOD_MS));
   device.network.onChange(() => store.dispatch(refreshEntitlement()));
   store.dispatch(refreshEntitlement());
+  // Fetched now, so that a browser that goes offline later still has the lexicon.
+  services.search.prepare();
   services.account.signIn();
   services.tagQueue.start();
   return store;

@@ -4,7 +4,8 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { GUTTER, RADIUS } from "../../constants/theme.js";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FONTS, GUTTER, RADIUS } from "../../constants/theme.js";
 import { DEVICE_DIRECTION, directionProps } from "../../platform/layoutDirection";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
@@ -17,6 +18,7 @@ export default function CollectionRow({ collection, onRename, onDelete }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   const { showActionSheetWithOptions } = useActionSheet();
   const swipeable = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -33,7 +35,8 @@ export default function CollectionRow({ collection, onRename, onDelete }) {
         destructiveButtonIndex: 1,
         cancelButtonIndex: 2,
         destructiveColor: colors.danger,
-        containerStyle: styles.options,
+        useModal: true,
+        containerStyle: { ...styles.options, paddingBottom: bottom },
         textStyle: styles.optionText,
         titleTextStyle: styles.optionText
       },
@@ -119,7 +122,11 @@ const useStyles = themed((colors) =>
     words: { flex: 1 },
     actions: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 12 },
     action: { width: 56, height: 56, borderRadius: RADIUS.sheet, backgroundColor: colors.primary },
-    options: { backgroundColor: colors.card },
-    optionText: { color: colors.text }
+    options: {
+      backgroundColor: colors.card,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet
+    },
+    optionText: { color: colors.text, fontFamily: FONTS.regular }
   })
 );

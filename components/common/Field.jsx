@@ -12,7 +12,7 @@ export default function Field({ label, refusal, ...props }) {
       <Label kind="small" color="softText">
         {label}
       </Label>
-      <Input aria-label={label} style={styles.input} {...props} />
+      <Input aria-label={label} blurOnSubmit={false} style={styles.input} {...props} />
       <RefusalText refusal={refusal} />
     </View>
   );

@@ -3,6 +3,10 @@ import mascot from "../../assets/mascot.svg";
 
 export default function Mascot({ size }) {
   return (
-    <Image source={mascot} alt="" style={{ width: size, height: size, alignSelf: "center" }} />
+    <Image
+      source={mascot}
+      accessibilityLabel=""
+      style={{ width: size, height: size, alignSelf: "center" }}
+    />
   );
 }

@@ -27,7 +27,11 @@ export default function ItemMedia({ item }) {
       nestedScrollEnabled
       scrollEnabled={scrolls}
       tabIndex={scrolls ? 0 : undefined}
-      style={[styles.frame, { height: frameHeight }]}
+      style={[
+        styles.frame,
+        { height: frameHeight },
+        item.backdrop && { backgroundColor: item.backdrop }
+      ]}
     >
       <Media
         uri={uri}

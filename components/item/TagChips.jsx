@@ -63,7 +63,7 @@ export default function TagChips({ item }) {
             value={typed}
             onChangeText={setTyped}
             onSubmitEditing={add}
-            submitBehavior="submit"
+            blurOnSubmit={false}
             autoCapitalize="none"
             enterKeyHint="done"
             style={styles.input}

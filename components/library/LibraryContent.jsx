@@ -5,7 +5,7 @@ import { useCountsQuery } from "../../store/queries";
 import Button from "../common/Button";
 import CenteredCard from "../common/CenteredCard";
 import LoadFailure from "../common/LoadFailure";
-import PagedGrid from "../media/PagedGrid";
+import PagedGrid, { usePage } from "../media/PagedGrid";
 import MostSent from "./MostSent";
 import ResultGrid from "./ResultGrid";
 import useResults from "./useResults";
@@ -17,6 +17,8 @@ export default function LibraryContent({ isComposing }) {
   const { query, filter, isSearching } = useSelector((state) => state.browsing);
   const { data: counts } = useCountsQuery(filter);
   const { results, error, refetch } = useResults({ query, filter, isComposing });
+  // Held during a search too, so that clearing the field shows the grid at once.
+  usePage(filter, 0);
   const isFiltered = Boolean(filter.mediaType || filter.collectionId);
 
   if (error) return <LoadFailure refusal={error} onRetry={refetch} />;

@@ -6,6 +6,12 @@ export default function Media({ uri, mediaType, description, style }) {
   if (!uri) return null;
   if (mediaType === "video") return <InlineVideo uri={uri} style={style} />;
   return (
-    <Image source={uri} alt={description} contentFit="contain" cachePolicy="none" style={style} />
+    <Image
+      source={uri}
+      accessibilityLabel={description}
+      contentFit="contain"
+      cachePolicy="none"
+      style={style}
+    />
   );
 }

@@ -7,14 +7,14 @@ import useTileSize, { COLUMNS, TILE_GAP } from "./useTileSize";
 const PAGE_SIZE = 20 * COLUMNS;
 const onlyData = { selectFromResult: ({ data }) => ({ data }) };
 
+export const usePage = (filter, offset) =>
+  usePageQuery({ ...filter, offset, limit: PAGE_SIZE }, onlyData).data;
+
 const PagedRow = memo(function PagedRow({ first, filter, size }) {
   const inPage = first % PAGE_SIZE;
-  const { data = [] } = usePageQuery(
-    { ...filter, offset: first - inPage, limit: PAGE_SIZE },
-    onlyData
-  );
+  const page = usePage(filter, first - inPage) ?? [];
   return (
-    <TileRow items={data.slice(inPage, inPage + COLUMNS)} size={size} height={size + TILE_GAP} />
+    <TileRow items={page.slice(inPage, inPage + COLUMNS)} size={size} height={size + TILE_GAP} />
   );
 });
 

@@ -5,14 +5,22 @@ import Icon from "../common/Icon";
 import themed from "../common/themed";
 
 /** A square picture from the library; without one, an icon and any children. */
-export default function Thumbnail({ path, icon, size, radius, children }) {
+export default function Thumbnail({ path, icon, size, radius, fit = "cover", children }) {
   const styles = useStyles();
   const uri = useFileUri(path);
   return (
     <View style={[styles.frame, { width: size, height: size, borderRadius: radius }]}>
       {path ? (
         // A disk cache would keep a copy after the item is deleted.
-        uri && <Image source={uri} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        uri && (
+          <Image
+            source={uri}
+            accessibilityLabel=""
+            contentFit={fit}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        )
       ) : (
         <>
           <Icon name={icon} color="softText" size={26} />

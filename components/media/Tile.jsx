@@ -14,6 +14,7 @@ import MatchReason from "./MatchReason";
 import Thumbnail from "./Thumbnail";
 
 const SPOKEN_LENGTH = 80;
+const BANNER_RATIO = 2;
 
 function Tile({ item, size, testID = "item-tile" }) {
   const { t } = useTranslation();
@@ -23,6 +24,8 @@ function Tile({ item, size, testID = "item-tile" }) {
   const isSelecting = useSelector(selectIsSelecting);
   const isSelected = useSelector(selectIsSelected(item.id));
   const words = (item.linkTitle ?? item.extractedText ?? item.sourceApp)?.slice(0, SPOKEN_LENGTH);
+  // Cropped to a square, a wide strip of text could not be read.
+  const isBanner = item.width > BANNER_RATIO * item.height;
   const toggle = () => dispatch(toggleSelected(item.id));
 
   return (
@@ -34,7 +37,13 @@ function Tile({ item, size, testID = "item-tile" }) {
         onPress={isSelecting ? toggle : () => dispatch(openItem(item))}
         onLongPress={toggle}
       >
-        <Thumbnail path={item.thumbPath} icon="web" size={size} radius={RADIUS.tile}>
+        <Thumbnail
+          path={item.thumbPath}
+          icon="web"
+          size={size}
+          radius={RADIUS.tile}
+          fit={isBanner ? "contain" : "cover"}
+        >
           <Label kind="caption" centered numberOfLines={2} style={styles.words}>
             {words}
           </Label>

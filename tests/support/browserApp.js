@@ -6,6 +6,15 @@ import { startServer } from "./startServer.js";
 
 const STEP_TIMEOUT_MS = 30_000;
 
+// Desktop Linux has no Web Share API.
+function recordShares() {
+  globalThis.shared = [];
+  navigator.canShare = () => true;
+  navigator.share = async ({ url, files }) => {
+    globalThis.shared.push(url ? { url } : { type: files[0].type, size: files[0].size });
+  };
+}
+
 /**
  * Gives a test file one browser and one backend (see startServer for `serverOptions`).
  * `install(t)` then opens a fresh copy of the app, past the intro, and fails on any page error.
@@ -21,7 +30,7 @@ export function setUpBrowser(serverOptions = { standIn: true }) {
   });
   after(() => Promise.all([rig.browser?.close(), rig.server?.close()]));
 
-  rig.install = async (t, { beforeLoad, staysOnIntro, ...contextOptions } = {}) => {
+  rig.install = async (t, { beforeLoad, staysOnIntro, hasShareSheet, ...contextOptions } = {}) => {
     const context = await rig.browser.newContext({ ...PHONE, ...contextOptions });
     context.setDefaultTimeout(STEP_TIMEOUT_MS);
     const errors = [];
@@ -32,6 +41,7 @@ export function setUpBrowser(serverOptions = { standIn: true }) {
       assert.deepEqual(errors, []);
     });
     const page = await context.newPage();
+    if (hasShareSheet) await page.addInitScript(recordShares);
     await beforeLoad?.(page);
     await page.goto(rig.server.url);
     const app = driveApp(page);

@@ -1,3 +1,6 @@
+import { readFile } from "node:fs/promises";
+import { strFromU8, unzipSync } from "fflate";
+
 /** What a person does in the app. A file is Playwright's `{ name, mimeType, buffer }`. */
 export default function driveApp(page) {
   const shown = (locator) => locator.filter({ visible: true });
@@ -35,6 +38,7 @@ export default function driveApp(page) {
 
   return {
     page,
+    dialog,
     byId,
     role,
     paste,
@@ -65,13 +69,33 @@ export default function driveApp(page) {
       await byId("item-tile").nth(index).click();
       await role("button", "Retag").waitFor();
     },
+    async nameCollection(name) {
+      await role("button", "New collection").last().click();
+      await role("textbox", "Name").fill(name);
+      await role("button", "Create").click();
+    },
+    /** The library's stored state, read as a user would: from its export. Reloads the page. */
+    async exportedLibrary() {
+      await page.goto(new URL("/settings", page.url()).href);
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        page.getByRole("button", { name: "Export library" }).click()
+      ]);
+      return JSON.parse(
+        strFromU8(unzipSync(await readFile(await download.path()))["library.json"])
+      );
+    },
+    /** What next reaches the share sheet of an app installed with `hasShareSheet`. */
+    nextShared: async () =>
+      (await page.waitForFunction(() => globalThis.shared.shift())).jsonValue(),
     longPress: (locator) => locator.click({ delay: 800 }),
 
-    /** The path of every file in the page's private storage. */
-    storedFiles: () =>
+    /** The path of every file in the page's private storage, apart from the database's own. */
+    mediaFiles: () =>
       page.evaluate(async function list(folder, prefix = "") {
         const paths = [];
         for await (const [name, entry] of folder ?? (await navigator.storage.getDirectory())) {
+          if (name === "database") continue;
           paths.push(
             ...(entry.kind === "file" ? [prefix + name] : await list(entry, `${prefix}${name}/`))
           );

@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import axe from "axe-core";
+import { setUpBrowser } from "../support/browserApp.js";
+import tourScreens from "../support/tourScreens.js";
+
+const rig = setUpBrowser();
+
+async function findFaults() {
+  // Text that is fading in has too little contrast for a moment.
+  await new Promise((resolve) => setTimeout(resolve, 400));
+  const { violations } = await globalThis.axe.run({ exclude: '[data-testid="notice"]' });
+  const faults = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  return document.documentElement.scrollWidth > innerWidth
+    ? [...faults, "scrolls sideways"]
+    : faults;
+}
+
+for (const [language, width, colorScheme] of [
+  ["en", 430, "light"],
+  ["ar", 320, "dark"]
+]) {
+  test(`no screen has a serious fault: ${language}, ${width} px, ${colorScheme}`, async (t) => {
+    const app = await rig.install(t, {
+      locale: language,
+      colorScheme,
+      viewport: { width, height: 720 },
+      staysOnIntro: true,
+      beforeLoad: (page) => page.addInitScript(axe.source)
+    });
+    const faults = [];
+    await tourScreens(app, {
+      language,
+      linkUrl: `${rig.server.url}/a/post`,
+      look: async (screen) =>
+        faults.push(...(await app.page.evaluate(findFaults)).map((fault) => `${screen}: ${fault}`))
+    });
+    assert.deepEqual(faults, []);
+  });
+}
