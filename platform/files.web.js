@@ -1,3 +1,5 @@
+import { forEachChunk, MEGABYTE, readBlob } from "../services/media/bytes.js";
+
 // The library's files in the browser's private file system. A reference is a Blob.
 
 const ROOT = "files";
@@ -66,10 +68,13 @@ export default {
   reference,
   writeParts,
   withIncoming: async (file, _maxBytes, work) => work(file),
-  read: async (source, offset, length) =>
-    new Uint8Array(await source.slice(offset, offset + length).arrayBuffer()),
+  read: readBlob,
   write: (path, bytes) => writeParts(path, (append) => append(bytes)),
-  copy: (source, path) => writeParts(path, (append) => append(source)),
+  // Given the Blob itself, Chromium can report full storage as an unreadable source.
+  copy: (source, path) =>
+    writeParts(path, (append) =>
+      forEachChunk({ read: readBlob }, source, { chunkBytes: 4 * MEGABYTE }, append)
+    ),
   list: (path) => list(path).catch(unlessMissing([])),
   remove: (path) => remove(path).catch(unlessMissing()),
 

@@ -1,6 +1,6 @@
 // SQLite on the browser's private file system, which only a worker can use synchronously.
 // The page holds the lock that makes this the only such worker: see platform/database.web.js.
-/* global importScripts, sqlite3InitModule, FileSystemDirectoryHandle */
+/* global sqlite3InitModule */
 
 const POOL_FOLDER = "database";
 const MAX_KEPT_STATEMENTS = 200;
@@ -14,12 +14,22 @@ self.sqlite3ApiConfig = {
   error: (...parts) => (lastStorageError = parts.find((part) => part instanceof Error))
 };
 
-// A pool that fails to start, for any reason, deletes its folder and the library with it.
-// Without its `recursive` option, this cannot remove a folder that holds anything.
-const { removeEntry } = FileSystemDirectoryHandle.prototype;
-FileSystemDirectoryHandle.prototype.removeEntry = function (name) {
-  return removeEntry.call(this, name);
-};
+const poolFolder = async () =>
+  (await navigator.storage.getDirectory()).getDirectoryHandle(POOL_FOLDER, { create: true });
+
+const { getFileHandle } = FileSystemDirectoryHandle.prototype;
+Object.assign(FileSystemDirectoryHandle.prototype, {
+  // A pool that fails to start, for any reason, would delete its folder and the library with it.
+  async removeEntry() {},
+
+  // The pool probes the browser with a new file at each start, which fails once storage is full,
+  // just when the library must open so that items can be deleted. It gets one lasting file.
+  async getFileHandle(name, options) {
+    if (!name.startsWith(".opfs-sahpool-sync-check"))
+      return getFileHandle.call(this, name, options);
+    return getFileHandle.call(await poolFolder(), "probe", options);
+  }
+});
 
 importScripts("sqlite/sqlite3.js");
 
@@ -32,8 +42,7 @@ async function* filesUnder(folder) {
 
 /** After a reload, the last page's worker can keep its files a moment longer than the lock. */
 async function waitForFiles() {
-  const root = await navigator.storage.getDirectory();
-  const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
+  const pool = await poolFolder();
   for (let retries = BUSY_FILE_RETRIES; ; retries--) {
     try {
       for await (const file of filesUnder(pool)) (await file.createSyncAccessHandle()).close();

@@ -1,7 +1,8 @@
 import Refusal from "../Refusal.js";
 
 // SQLite and the file systems reach us through several bridges; only their wording is common.
-const DISK_FULL = /disk is full|ENOSPC|no space left|QuotaExceeded/i;
+// "Unknown write" is how SQLite's browser build words a write that was cut short.
+const DISK_FULL = /disk is full|ENOSPC|no space left|QuotaExceeded|Unknown write\(\)/i;
 const DAMAGED = /malformed|not a database|corrupt|no such table/i;
 
 const describe = (error) => `${error?.name} ${error?.code} ${error?.message}`;

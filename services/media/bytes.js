@@ -19,6 +19,9 @@ export function joinBytes(parts) {
   return joined;
 }
 
+export const readBlob = async (blob, offset, length) =>
+  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+
 /** Hands `length` bytes of a file to `take`, a chunk at a time, so that memory stays bounded. */
 export async function forEachChunk(files, reference, range, take) {
   const { start = 0, length = reference.size, chunkBytes = MEGABYTE } = range;

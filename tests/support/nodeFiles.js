@@ -1,6 +1,7 @@
 import { openAsBlob } from "node:fs";
 import { mkdir, open, readdir, rm, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { readBlob } from "../../services/media/bytes.js";
 
 /** The device's files in a folder. An incoming file is a Blob or a path. */
 export default function createNodeFiles(root) {
@@ -29,8 +30,7 @@ export default function createNodeFiles(root) {
     copy,
     withIncoming: async (file, _maxBytes, work) =>
       work(typeof file === "string" ? await blobAt(file) : file),
-    read: async (source, offset, length) =>
-      new Uint8Array(await source.slice(offset, offset + length).arrayBuffer()),
+    read: readBlob,
     write: (path, bytes) => writeParts(path, (append) => append(bytes)),
     lend: async (path, copyPath) => {
       await copy(await reference(path), copyPath);
