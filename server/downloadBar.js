@@ -1,5 +1,5 @@
 const WIDTH = 24;
-const megabytes = (bytes) => (bytes / 1e6).toFixed(0);
+const megabytes = (bytes) => Math.ceil(bytes / 1e6);
 
 /** A progress bar per file: redrawn in place on a terminal, a line every tenth in a log. */
 export function createDownloadBar(stream) {

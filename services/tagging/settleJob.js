@@ -12,12 +12,13 @@ function isAttempt({ job, isProbe }, outcome, health) {
 }
 
 /** Records what came of a flight: on the item, on its job and in the server's health. */
-export function settleJob(tx, { device, health, flyingIds }, flight, outcome) {
+export async function settleJob(tx, { device, health, flyingIds }, flight, outcome) {
   const { job } = flight;
   const now = device.clock.now();
   switch (outcome.kind) {
     case "tagged":
       health.noteSuccess();
+      if (await jobs.isOutdated(tx, outcome.item)) return jobs.postpone(tx, job, job.nextTryAt);
       return jobs.finishWithTags(tx, job, outcome.reply, device.uuid);
     case "unchanged":
       return jobs.finishUnchanged(tx, job);

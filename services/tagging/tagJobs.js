@@ -21,6 +21,12 @@ const removeJob = (tx, itemId) => tx.run("DELETE FROM tagJobs WHERE itemId = ?",
 export const hasJob = async (db, itemId) =>
   Boolean(await db.get("SELECT 1 AS found FROM tagJobs WHERE itemId = ?", [itemId]));
 
+/** Whether a link's preview has arrived since this row was read. */
+export async function isOutdated(tx, { id, linkTitle, localPath }) {
+  const current = await tx.get("SELECT linkTitle, localPath FROM items WHERE id = ?", [id]);
+  return current.linkTitle !== linkTitle || current.localPath !== localPath;
+}
+
 export async function countWaiting(db) {
   const { count } = await db.get("SELECT COUNT(*) AS count FROM tagJobs WHERE attempts < ?", [
     TAG_ATTEMPTS_BEFORE_FAILED

@@ -116,7 +116,8 @@ test("a link is tagged from its preview, and from nothing when it has none", asy
   world.library.withFrames = (item, work) => work([]);
   world.library.links = { completePreview: async (item) => item };
   await world.add({ mediaType: "link", hasTitle: false });
-  world.library.links = { completePreview: async (item) => ({ ...item, linkTitle: "Fetched" }) };
+  world.library.links.completePreview = ({ id }) =>
+    world.device.db.get("UPDATE items SET linkTitle = 'Fetched' WHERE id = ? RETURNING *", [id]);
   await world.add({ mediaType: "link", hasTitle: false });
   assert.deepEqual(world.asked(), ["Fetched"]);
   assert.deepEqual(await world.states(), { "tagged 0": 2 });
@@ -129,4 +130,14 @@ test("a job that the library adds for a late preview is picked up", async (t) =>
   world.answer(tagged(["dog"]));
   world.events.emit({ type: "tagJobsAdded" });
   assert.deepEqual(await world.labels(id), ["dog"]);
+});
+
+test("a preview that arrives in mid-flight is what gets tagged", async (t) => {
+  const world = await openQueue(t);
+  const held = world.hold();
+  const [id] = await world.add();
+  await world.device.db.run("UPDATE items SET linkTitle = 'Fetched'");
+  await held[0](tagged(["stale"]));
+  await held[1](tagged(["fresh"]));
+  assert.deepEqual([world.asked(), await world.labels(id)], [[id, "Fetched"], ["fresh"]]);
 });
