@@ -47,7 +47,7 @@ export default defineConfig([
   },
   forbidImports(
     ["services/**"],
-    ...["react*", "expo*", "node:*", "**/platform/*", "**/store/*", "**/components/**"]
+    ...["react*", "expo", "expo-*", "node:*", "**/platform/*", "**/store/*", "**/components/**"]
   ),
   forbidImports(["store/**"], "**/components/**", "**/app/**"),
   forbidImports(["components/**"], "**/app/**")

@@ -8,6 +8,7 @@ import files from "./files";
 import lexicon from "./lexicon";
 import network from "./network";
 import pictures from "./pictures";
+import request from "./request";
 import secrets from "./secrets";
 import videos from "./videos";
 
@@ -26,8 +27,7 @@ export async function openDevice({ onWaitingForOtherTab } = {}) {
     videos,
     digest,
     uuid: () => randomUUID(),
-    // Wrapped, because a browser's own functions throw when called as another object's methods.
-    fetch: (url, init) => fetch(url, init),
+    fetch: request,
     clock: {
       now: () => Date.now(),
       setTimeout: (callback, delay) => setTimeout(callback, delay),

@@ -1,4 +1,3 @@
-/* global ImageDecoder */
 import canvasPicture from "./canvasPicture.web.js";
 
 export default {

@@ -1,16 +1,21 @@
 import canvasPicture from "./canvasPicture.web.js";
 
-const STALL_TIMEOUT_MS = 20000;
+const STALL_SECONDS = 20;
 
 function until(video, eventName, start) {
   let timer;
   return new Promise((resolve, reject) => {
-    timer = setTimeout(() => reject(new Error("The video stalled")), STALL_TIMEOUT_MS);
+    // A hidden tab loads no video until it is shown again, which is not the file's fault.
+    let secondsShown = 0;
+    timer = setInterval(() => {
+      if (!document.hidden && ++secondsShown >= STALL_SECONDS)
+        reject(new Error("The video stalled"));
+    }, 1000);
     video[`on${eventName}`] = resolve;
     video.onerror = () => reject(new Error(video.error.message));
     if (video.error) video.onerror();
     else start();
-  }).finally(() => clearTimeout(timer));
+  }).finally(() => clearInterval(timer));
 }
 
 const seek = (video, seconds) => until(video, "seeked", () => (video.currentTime = seconds));

@@ -75,7 +75,7 @@ const loading = sqlite3InitModule();
 const statements = new Map();
 let db;
 
-function withStatement(sql, params, use) {
+function withStatement(sql, params, work) {
   if (!statements.has(sql)) {
     if (statements.size >= MAX_KEPT_STATEMENTS) {
       statements.forEach((statement) => statement.finalize());
@@ -86,7 +86,7 @@ function withStatement(sql, params, use) {
   const statement = statements.get(sql);
   try {
     if (params.length > 0) statement.bind(params);
-    const result = use(statement);
+    const result = work(statement);
     statement.reset(true);
     return result;
   } catch (error) {

@@ -1,4 +1,4 @@
-import { decoding } from "../media/examine.js";
+import decoding from "../media/decoding.js";
 import { formatOf, FORMATS } from "../media/formats.js";
 import { makeFrames, makeStill } from "../media/stills.js";
 

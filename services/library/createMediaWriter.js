@@ -1,21 +1,15 @@
-import createTurns from "../createTurns.js";
-import examine, { decoding } from "../media/examine.js";
+import decoding from "../media/decoding.js";
+import examine from "../media/examine.js";
 import fingerprint from "../media/fingerprint.js";
 import { makeThumbnail } from "../media/stills.js";
 import { originalPath, thumbnailPath } from "./createStorage.js";
 
-/** Decoded, this is 100 MB. Several at once would be too much for a phone. */
-const LARGE_PICTURE_PIXELS = 25e6;
-
 /** Checks a file, and says how to put it and its thumbnail into the library's folders. */
 export default function createMediaWriter(device) {
   const { files, uuid } = device;
-  const inTurn = createTurns();
 
   async function writeThumbnail(media, thumbPath) {
-    const decode = () => decoding(media, () => makeThumbnail(device, media));
-    const isLarge = media.width * media.height > LARGE_PICTURE_PIXELS;
-    const { thumbnail, ...columns } = await (isLarge ? inTurn(decode) : decode());
+    const { thumbnail, ...columns } = await decoding(media, () => makeThumbnail(device, media));
     await files.write(thumbPath, thumbnail);
     return columns;
   }

@@ -6,7 +6,7 @@ import {
 import createTurns from "../createTurns.js";
 import { addToCollection } from "../library/collections.js";
 import { unmarkLoose } from "../library/createStorage.js";
-import { findItem, findSame, queueForTagging } from "../library/items.js";
+import { findItem, findSame, pathsOf, queueForTagging } from "../library/items.js";
 import { updateItem } from "../library/sql.js";
 import { cutTo, tidyLine } from "../library/text.js";
 import { indexItem } from "../search/searchIndex.js";
@@ -30,6 +30,13 @@ export const linkColumns = (url, title) => ({
   fingerprint: `link:${linkKeyOf(url)}`
 });
 
+/** What a link takes of the file that was fetched for it. As a mere preview, a video is not kept. */
+function fileColumns({ fingerprint, columns }, becomesMedia) {
+  if (becomesMedia) return { ...columns, fingerprint };
+  if (columns.mediaType === "video") return { thumbPath: columns.thumbPath };
+  return { ...columns, mediaType: "link" };
+}
+
 /**
  * A link is saved at once, as a row with no file, so that nothing depends on the network. Its
  * preview is added when the site answers. A link straight to a file then becomes that media.
@@ -48,10 +55,8 @@ export default function createLinks({ device, events, storage, saver, remover })
     }
     const same = preview.file === "media" && media && (await findSame(tx, media));
     if (media) {
-      const becomesMedia = preview.file === "media" && !same;
-      const kind = becomesMedia ? { fingerprint: media.fingerprint } : { mediaType: "link" };
-      Object.assign(changes, media.columns, kind);
-      await unmarkLoose(tx, media.paths);
+      Object.assign(changes, fileColumns(media, preview.file === "media" && !same));
+      await unmarkLoose(tx, pathsOf([changes]));
     }
     const hasNews = media || (changes.linkTitle ?? before.linkTitle) !== before.linkTitle;
     // A link that was tagged while it was bare is tagged again.

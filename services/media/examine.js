@@ -5,25 +5,13 @@ import {
 } from "../../constants/limits.js";
 import Refusal from "../Refusal.js";
 import { createByteReader, MEGABYTE } from "./bytes.js";
-import { UNIVERSAL_FORMATS } from "./formats.js";
+import decoding from "./decoding.js";
 import readHeader from "./readHeader.js";
 
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 
 // A sound track runs a few frames past the picture, and players still show such a video as 5:00.
 const MAX_VIDEO_SECONDS = MAX_VIDEO_MINUTES * 60 + 0.5;
-
-/** Runs a decoder. Its failure becomes a Refusal that blames the file or names its format. */
-export async function decoding({ format, codec }, decode) {
-  try {
-    return await decode();
-  } catch (cause) {
-    if (cause instanceof Refusal) throw cause;
-    if (UNIVERSAL_FORMATS.includes(format)) throw new Refusal("damagedFile", {}, { cause });
-    const name = codec ? `${format.name} (${codec})` : format.name;
-    throw new Refusal("unsupportedFormat", { format: name }, { cause });
-  }
-}
 
 /**
  * Says what a file is and checks it against the limits, without copying or decoding it.

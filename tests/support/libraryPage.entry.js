@@ -3,6 +3,7 @@ import openDatabase from "../../platform/database.web.js";
 import digest from "../../platform/digest.web.js";
 import files from "../../platform/files.web.js";
 import pictures from "../../platform/pictures.web.js";
+import request from "../../platform/request.web.js";
 import videos from "../../platform/videos.web.js";
 import { createEvents } from "../../services/events.js";
 import { openLibrary } from "../../services/library/openLibrary.js";
@@ -18,7 +19,7 @@ globalThis.openInPage = async (options = {}) => {
     videos,
     digest,
     uuid: () => crypto.randomUUID(),
-    fetch: (url, init) => fetch(url, init),
+    fetch: request,
     clock: {
       now: Date.now,
       setTimeout: setTimeout.bind(globalThis),

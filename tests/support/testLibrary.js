@@ -5,12 +5,21 @@ import { openLibrary } from "../../services/library/openLibrary.js";
 import { replaceAiTags } from "../../services/library/tags.js";
 import { indexItem } from "../../services/search/searchIndex.js";
 import { openNodeDevice } from "./nodeDevice.js";
+import { pictures } from "./nodeMedia.js";
 import { numberedPicture } from "./sampleMedia.js";
 
 export const bytesOf = async (blob) => Buffer.from(await blob.arrayBuffer());
 export const incomingOf = (bytes, name = "file") => ({ file: new File([bytes], name) });
 export const numbered = async (number) =>
   incomingOf(await numberedPicture(number), `${number}.png`);
+
+/** Stands in for ffmpeg, which a test machine need not have. Chromium's tests decode videos. */
+const videos = {
+  open: async () => ({
+    frameAt: async () => pictures.open(new Blob([await numberedPicture(0)])),
+    close() {}
+  })
+};
 
 /** Every file below a folder, as sorted relative paths. */
 export function filesUnder(folder) {
@@ -28,6 +37,7 @@ export function filesUnder(folder) {
 export async function openTestLibrary(t, { adapt, ...overrides } = {}) {
   const device = await openNodeDevice({
     fetch: () => Promise.reject(new TypeError("No network")),
+    videos,
     ...overrides
   });
   t.after(device.close);

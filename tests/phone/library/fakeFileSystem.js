@@ -50,6 +50,12 @@ export class File extends Entry {
   get size() {
     return this.stats?.size ?? 0;
   }
+  get extension() {
+    return path.extname(this.path);
+  }
+  moveSync(target) {
+    fs.renameSync(this.path, target.path);
+  }
   get parentDirectory() {
     return new Directory(path.dirname(this.uri));
   }

@@ -27,7 +27,10 @@ jest.mock("expo-crypto", () => {
 });
 jest.mock("@react-native-async-storage/async-storage", () => ({}));
 jest.mock("../../../platform/lexicon", () => ({}));
-jest.mock("../../../platform/network", () => ({ isOnline: async () => false, onChange() {} }));
+jest.mock("../../../platform/network", () => ({
+  isOnline: jest.fn(async () => false),
+  onChange() {}
+}));
 
 const { REFUSED_CASES, SAVED_CASES } = load("./tests/support/pictureCases.js");
 const { numberedPicture, videoFixture } = load("./tests/support/sampleMedia.js");
@@ -147,6 +150,15 @@ test("a copy for sending is in the cache, and goes with its item and cached pict
   await library.deleteItems([item.id]);
   expect(everyFile()).toEqual([]);
   expect(Image.clearDiskCache).toHaveBeenCalled();
+});
+
+test("a link's page is kept out of the system's HTTP cache", async () => {
+  const fetch = jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("No network"));
+  device.network.isOnline.mockResolvedValueOnce(true);
+  await library.save({ text: "https://memes.example/1" });
+  expect(fetch.mock.calls).toMatchObject([
+    ["https://memes.example/1", { credentials: "omit", headers: { "Cache-Control": "no-store" } }]
+  ]);
 });
 
 test("a launch clears what the last one left, but not a share that is waiting", async () => {

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { findLink, linkKeyOf, plainTitleOf } from "../../../services/links/urls.js";
 import { MEGABYTE } from "../../../services/media/bytes.js";
-import { colourAt, drawing, gifOf } from "../../support/sampleMedia.js";
+import { colourAt, drawing, gifOf, videoFixture } from "../../support/sampleMedia.js";
 import { bytesOf, incomingOf, openTestLibrary } from "../../support/testLibrary.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
@@ -187,6 +187,20 @@ test("a link saved offline gets its preview later, and is tagged again", async (
   const later = await library.links.completePreview(item);
   assert.deepEqual([later.linkTitle, later.width, later.tagStatus], ["Tom & Jerry", 60, "pending"]);
   assert.deepEqual(urls(), [LINK, PICTURE]);
+});
+
+test("a link that turns out later to be a saved video stays a link, with no second copy", async (t) => {
+  const video = videoFixture("colours.mp4");
+  const { library, saveLink, setOnline, storedFiles } = await openWithWeb(t, {
+    [LINK]: reply("video/mp4", video)
+  });
+  const { item } = await library.save(incomingOf(video));
+  setOnline(false);
+  const bare = await saveLink();
+  setOnline(true);
+  const link = await library.links.completePreview(bare);
+  assert.equal(link.mediaType, "link");
+  assert.deepEqual(storedFiles(), [item.localPath, item.thumbPath, link.thumbPath].sort());
 });
 
 test("an unreachable site is tried three times, and one that says no is tried once", async (t) => {

@@ -4,21 +4,12 @@ import { existsSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { MEGABYTE } from "../../../services/media/bytes.js";
-import { pictures } from "../../support/nodeMedia.js";
 import { REFUSED_CASES, SAVED_CASES } from "../../support/pictureCases.js";
 import { gifOf, numberedPicture, pngClaiming, videoFixture } from "../../support/sampleMedia.js";
 import { temporaryFolder } from "../../support/temporaryFolder.js";
 import { bytesOf, incomingOf, numbered, openTestLibrary } from "../../support/testLibrary.js";
 
 const sha256 = (bytes) => createHash("sha256").update(bytes).digest();
-
-/** Stands in for ffmpeg, which a test machine need not have. Chromium's tests decode videos. */
-const videos = {
-  open: async () => ({
-    frameAt: async () => pictures.open(new Blob([await numberedPicture(0)])),
-    close() {}
-  })
-};
 
 for (const { name, make, check } of SAVED_CASES) {
   test(name, async (t) => {
@@ -76,7 +67,7 @@ test("simultaneous saves of one file make one item", async (t) => {
 });
 
 test("a video is known by its bytes and sent under the right extension", async (t) => {
-  const { library } = await openTestLibrary(t, { videos });
+  const { library } = await openTestLibrary(t);
   const bytes = videoFixture("five-minutes.mp4");
   const { item } = await library.save(incomingOf(bytes, "holiday.jpg"));
   assert.deepEqual([item.mediaType, item.durationSec], ["video", 300]);
@@ -120,7 +111,6 @@ test("limits are checked before anything is hashed, copied or decoded", async (t
 test("a large video is read and hashed 16 MB at a time", async (t) => {
   const reads = [];
   const { library } = await openTestLibrary(t, {
-    videos,
     adapt({ files }) {
       const { read } = files;
       files.read = (source, offset, length) => (reads.push(length), read(source, offset, length));
