@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { AppState } from "react-native";
 import { asRefusal } from "../services/library/failures.js";
 import backendUrl from "./backend";
 import openDatabase from "./database";
@@ -33,6 +34,8 @@ export async function openDevice({ onWaitingForOtherTab } = {}) {
       setTimeout: (callback, delay) => setTimeout(callback, delay),
       clearTimeout: (timer) => clearTimeout(timer)
     },
+    onBackground: (listener) =>
+      AppState.addEventListener("change", (state) => state === "background" && listener()),
     preferences: AsyncStorage,
     secrets,
     network,

@@ -3,6 +3,7 @@ import { fillCovers } from "./collections.js";
 import { markLoose } from "./createStorage.js";
 import { isDiskFull } from "./failures.js";
 import { getItems, pathsOf } from "./items.js";
+import { noteScrub, scrub, scrubIfQuick } from "./scrub.js";
 import { IN_LIST } from "./sql.js";
 
 const CLEAR_TABLES = `
@@ -46,6 +47,7 @@ export default function createRemover({ device, events, storage }) {
         await markLoose(tx, pathsOf(items));
         await tx.run(`DELETE FROM items WHERE id ${IN_LIST}`, [JSON.stringify(ids)]);
         await fillCovers(tx);
+        await noteScrub(tx);
         return pathsOf(items);
       },
       async () => {
@@ -57,6 +59,7 @@ export default function createRemover({ device, events, storage }) {
     for (const id of ids) await files.remove(storage.temporaryPath(id));
     await storage.removeExports();
     await files.forgetCachedPictures();
+    await scrubIfQuick(db);
   }
 
   const eraseEverything = () =>
@@ -64,11 +67,13 @@ export default function createRemover({ device, events, storage }) {
       await changeEvenIfFull(async (tx) => {
         await tx.exec(CLEAR_TABLES);
         await clearSearchIndex(tx);
+        await noteScrub(tx);
       }, removeFolders);
       announce();
       await removeFolders();
       await files.clearCaches();
-      await db.exec("DELETE FROM looseFiles; VACUUM");
+      await db.run("DELETE FROM looseFiles");
+      await scrub(db);
     });
 
   return { deleteItems, eraseEverything };

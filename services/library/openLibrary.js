@@ -12,6 +12,7 @@ import { asRefusal, refusing } from "./failures.js";
 import * as items from "./items.js";
 import migrate from "./migrate.js";
 import { restoreOrder } from "./order.js";
+import { scrub, scrubIfQuick } from "./scrub.js";
 import { addUserTag, removeTag } from "./tags.js";
 
 async function prepareDatabase(db) {
@@ -63,7 +64,8 @@ export async function openLibrary({ device, events }) {
   const { copyForSending, withFrames } = createCopies(base);
 
   // What a killed launch left undone. It is tried again next time, and nothing waits for it.
-  const tidied = Promise.allSettled([storage.sweep(), restoreOrder(base)]);
+  const tidied = Promise.allSettled([storage.sweep(), restoreOrder(base), scrubIfQuick(db)]);
+  device.onBackground(() => scrub(db));
   links.keepCompleting();
 
   return {

@@ -1,19 +1,21 @@
 import { indexAllItems } from "../search/searchIndex.js";
+import { clearChore, hasChore, noteChore } from "./chores.js";
 
 // The grid and the search index both take `seq` as the order of creation. An import adds older
 // items at the end, so it notes a chore, in the same transaction, to number everything again.
 
 const CHORE = "restoreOrder";
 
-export const noteIfOutOfOrder = (tx, { seq, createdAt }) =>
-  tx.run(
-    `INSERT OR IGNORE INTO chores SELECT ?
-     WHERE ? < (SELECT createdAt FROM items WHERE seq < ? ORDER BY seq DESC LIMIT 1)`,
-    [CHORE, createdAt, seq]
+export async function noteIfOutOfOrder(tx, { seq, createdAt }) {
+  const previous = await tx.get(
+    "SELECT createdAt FROM items WHERE seq < ? ORDER BY seq DESC LIMIT 1",
+    [seq]
   );
+  if (previous?.createdAt > createdAt) await noteChore(tx, CHORE);
+}
 
 export async function restoreOrder({ device, events, storage }) {
-  if (!(await device.db.get("SELECT 1 FROM chores WHERE name = ?", [CHORE]))) return;
+  if (!(await hasChore(device.db, CHORE))) return;
   await storage.change(async (tx) => {
     // Through negative numbers, so that no two rows ever share one.
     await tx.exec(`
@@ -23,7 +25,7 @@ export async function restoreOrder({ device, events, storage }) {
       UPDATE items SET seq = -seq WHERE seq < 0;
     `);
     await indexAllItems(tx);
-    await tx.run("DELETE FROM chores WHERE name = ?", [CHORE]);
+    await clearChore(tx, CHORE);
   });
   events.emit({ type: "itemsAdded" });
 }

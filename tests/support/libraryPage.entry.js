@@ -25,6 +25,7 @@ globalThis.openInPage = async (options = {}) => {
       setTimeout: setTimeout.bind(globalThis),
       clearTimeout: clearTimeout.bind(globalThis)
     },
+    onBackground() {},
     network: { isOnline: async () => navigator.onLine, onChange() {} }
   };
   globalThis.library = await openLibrary({ device: globalThis.device, events: createEvents() });

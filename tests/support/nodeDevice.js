@@ -48,6 +48,7 @@ export async function openNodeDevice({ directory, ...overrides } = {}) {
     },
     secrets: createMemoryStore(),
     network: { isOnline: async () => true, onChange: () => () => {} },
+    onBackground() {},
     backendUrl: null,
     async close() {
       await db.close();

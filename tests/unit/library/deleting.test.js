@@ -1,15 +1,20 @@
 import assert from "node:assert/strict";
+import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
+import { indexItem } from "../../../services/search/searchIndex.js";
+import { insertItems } from "../../support/searchLibrary.js";
 import { temporaryFolder } from "../../support/temporaryFolder.js";
 import { filesUnder, numbered, openTestLibrary } from "../../support/testLibrary.js";
 
 async function openOnDisk(t, overrides) {
   const directory = await temporaryFolder(t);
   const opened = await openTestLibrary(t, { directory, ...overrides });
-  const everyByte = () => filesUnder(directory).map((path) => readFileSync(join(directory, path)));
-  const foundOnDisk = (words) => words.filter((word) => Buffer.concat(everyByte()).includes(word));
+  function foundOnDisk(words) {
+    const contents = filesUnder(directory).map((path) => readFileSync(join(directory, path)));
+    return words.filter((word) => contents.some((bytes) => bytes.includes(word)));
+  }
   return { ...opened, foundOnDisk };
 }
 
@@ -31,6 +36,38 @@ test("deleting leaves none of an item's words, files or copies on the disk", asy
   assert.deepEqual(foundOnDisk([...words, "harmless"]), ["harmless"]);
   assert.deepEqual(storedFiles(), [kept.localPath, kept.thumbPath]);
   assert.equal(forget.mock.callCount(), 1);
+});
+
+/** Adds enough items that SQLite moves rows between pages, and returns every other one. */
+async function addMany({ db }) {
+  const items = Array.from({ length: 1000 }, (_, number) => {
+    const word = createHash("md5").update(String(number)).digest("hex").slice(0, 12);
+    return { id: word, tags: [word] };
+  });
+  await db.transaction(async (tx) => {
+    await insertItems(tx, items);
+    for (const { id } of items) await indexItem(tx, id);
+  });
+  return items.filter((_, number) => number % 2).map(({ id }) => id);
+}
+
+test("no stale copy of a deleted word stays in a page's unused space", async (t) => {
+  const { device, library, foundOnDisk } = await openOnDisk(t);
+  const words = await addMany(device);
+  await library.deleteItems(words);
+  assert.deepEqual(foundOnDisk(words), []);
+});
+
+test("a large database is scrubbed once the app is out of sight", async (t) => {
+  let goToBackground;
+  const onBackground = (listener) => (goToBackground = listener);
+  const { device, library, foundOnDisk } = await openOnDisk(t, { onBackground });
+  await device.db.exec("CREATE TABLE filler AS SELECT zeroblob(9e6)");
+  const words = await addMany(device);
+  await library.deleteItems(words);
+  assert.notDeepEqual(foundOnDisk(words), []);
+  await goToBackground();
+  assert.deepEqual(foundOnDisk(words), []);
 });
 
 test("erasing leaves no file, row or word, and the library can be used again", async (t) => {
