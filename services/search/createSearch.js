@@ -1,26 +1,27 @@
 import { cutQuery } from "./cutQuery.js";
+import { planQuery } from "./query/planQuery.js";
+import { explainResults } from "./reasons.js";
 import { createRecentSearches } from "./recentSearches.js";
 import { suggestTags } from "./suggestTags.js";
-import { splitWords } from "./text/splitWords.js";
+import { topItems } from "./topItems.js";
 
-export function createSearch({ db, clock }) {
-  async function find({ query, mediaType = null, collectionId = null, limit }) {
-    const words = splitWords(cutQuery(query));
-    if (!words.length) return { results: [], hasMore: false };
-    const match = words.flatMap(({ text }) => [..."wthab"].map((mark) => `"${mark}${text}"*`));
-    const rows = await db.all(
-      `SELECT id FROM searchIndex JOIN items ON seq = searchIndex.rowid
-       WHERE searchIndex MATCH ? AND mediaType = coalesce(?, mediaType)
-         AND (? IS NULL OR id IN (SELECT itemId FROM collectionItems WHERE collectionId = ?))
-       ORDER BY seq DESC LIMIT ?`,
-      [match.join(" OR "), mediaType, collectionId, collectionId, limit + 1]
-    );
-    const results = rows.slice(0, limit).map(({ id }) => ({ id, reasons: [] }));
-    return { results, hasMore: rows.length > limit };
+export function createSearch({ db, lexicon, clock }) {
+  async function find({ query, mediaType, collectionId, limit }) {
+    const plan = await planQuery(db, await lexicon.open(), cutQuery(query));
+    const seqs = await topItems(db, plan.clauses, { mediaType, collectionId, count: limit + 1 });
+    return {
+      results: await explainResults(db, seqs.slice(0, limit), plan),
+      hasMore: seqs.length > limit
+    };
   }
+
   return {
     find,
     suggest: (query) => suggestTags(db, query),
+    /** Reads the lexicon ahead of the first search. */
+    async prepare() {
+      await lexicon.open();
+    },
     ...createRecentSearches({ db, clock })
   };
 }

@@ -73,3 +73,9 @@ export function spell(words) {
     .map((word, at) => (at && !touches(words[at - 1], word) ? ` ${word.typed}` : word.typed))
     .join("");
 }
+
+/** The lexicon's key: spaces are kept only where the script has them. */
+export function phraseOf(words, spelling = "text") {
+  const isSpaced = (at) => at && !isCharacter(words[at - 1]) && !isCharacter(words[at]);
+  return words.map((word, at) => (isSpaced(at) ? " " : "") + word[spelling]).join("");
+}

@@ -1,0 +1,66 @@
+import { ENGLISH_FILLERS } from "./fillers.js";
+import { targetOf } from "./entries.js";
+
+const SHORTEST_JOINED_NAME = 6;
+const STRENGTH = { inSynonym: 0.9, inLooks: 0.8, inBroader: 0.8 };
+const MOST_MENTIONS = 60;
+
+export const contentWords = (text) =>
+  targetOf(text)
+    .split(" ")
+    .filter((word) => word.length > 2 && !ENGLISH_FILLERS.has(word));
+
+/** Labels in every language, synonyms and emoji. */
+export function addNames(entries, ideas) {
+  for (const idea of ideas) {
+    const target = targetOf(idea.label);
+    for (const [language, words] of Object.entries(idea.words)) {
+      words.forEach((word, at) => {
+        const isEnglish = language === "en";
+        if (!isEnglish && idea.facet === "who" && targetOf(word) === target) return;
+        const sense = { kind: isEnglish && at > 0 ? "synonym" : "label", language, target };
+        entries.add(word, sense);
+        const joined = word.replace(/[ -]/g, "");
+        if (isEnglish && joined.length >= SHORTEST_JOINED_NAME) entries.add(joined, sense);
+      });
+    }
+    for (const emoji of idea.emoji) entries.add(emoji, { kind: "label", language: "en", target });
+  }
+}
+
+/** "dog" finds an item tagged only "pit bull", and "pit bull" finds dogs after that. */
+export function addKinds(entries, ideas) {
+  const byLabel = new Map(ideas.map((idea) => [idea.label, idea]));
+  for (const idea of ideas) {
+    let above = byLabel.get(idea.broader);
+    if (above) {
+      entries.add(idea.label, { kind: "broader", language: "en", target: targetOf(above.label) });
+    }
+    for (let steps = 0; above && steps < 4; steps++, above = byLabel.get(above.broader)) {
+      entries.add(above.label, { kind: "narrower", language: "en", target: targetOf(idea.label) });
+    }
+  }
+}
+
+/** "bald" and "dojo" lead to a template whose other names or looks mention them. */
+export function addMentions(entries, ideas) {
+  const mentions = new Map();
+  for (const idea of ideas) {
+    const mention = (text, strength) => {
+      for (const word of contentWords(text ?? "")) {
+        if (!mentions.has(word)) mentions.set(word, []);
+        mentions.get(word).push({ target: targetOf(idea.label), strength });
+      }
+    };
+    const isName = idea.facet === "who";
+    for (const synonym of idea.synonyms) mention(synonym, STRENGTH.inSynonym * (isName ? 1 : 0.6));
+    mention(idea.looks, STRENGTH.inLooks * (isName ? 1 : 0.5));
+    if (isName) mention(idea.broader, STRENGTH.inBroader);
+  }
+  for (const [word, found] of mentions) {
+    const strongestFirst = found.sort((a, b) => b.strength - a.strength);
+    for (const each of strongestFirst.slice(0, MOST_MENTIONS)) {
+      entries.add(word, { kind: "related", language: "en", ...each });
+    }
+  }
+}

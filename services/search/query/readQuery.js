@@ -1,0 +1,88 @@
+import { isVocabulary } from "../lexicon/senses.js";
+import { isCharacter, joinWords, splitWords } from "../text/splitWords.js";
+import { hasMeaning, sensesOfUnknownWord, sensesOfWord } from "./lookUp.js";
+import { knownPhrases, segment } from "./segment.js";
+
+// Fewer characters than these, found inside a longer word, are there by chance.
+const SHORTEST_INNER_WORD = { han: 1, hangul: 2, kana: 3, thai: 3 };
+
+const languagesOf = (senses) => [...new Set(senses.map((sense) => sense.language))];
+
+/** How many of the query's terms each language explains. */
+function countByLanguage(terms, phrases) {
+  const counts = {};
+  for (const term of terms) {
+    const around = phrases.filter(({ from, to }) => from <= term.from && term.to <= to);
+    const senses = [term, ...around].flatMap((each) => each.senses);
+    for (const language of languagesOf(senses)) counts[language] = (counts[language] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/**
+ * Keeps the senses in the languages that explain most of the query: "hat" is filler in German and
+ * "chat" a cat in French. English wins a tie, and the other languages' words are then doubtful.
+ */
+function inLikeliestLanguages(senses, counts) {
+  const most = Math.max(...senses.map((sense) => counts[sense.language]));
+  const likeliest = senses.filter((sense) => counts[sense.language] === most);
+  const isEnglish = likeliest.some((sense) => sense.language === "en" && !sense.way);
+  const doubtful = (list) =>
+    list.filter(isVocabulary).map((sense) => ({ ...sense, isDoubtful: true }));
+  const english = senses.filter((sense) => sense.language === "en");
+  if (isEnglish) {
+    return [...english, ...doubtful(likeliest.filter(({ language }) => language !== "en"))];
+  }
+  // People mix English names into any language.
+  const hasWord = likeliest.some((sense) => isVocabulary(sense) && !sense.way);
+  const kept = likeliest.filter((sense) => !hasWord || sense.kind !== "guess");
+  return [...kept, ...(counts.en === most ? [] : doubtful(english))];
+}
+
+function isFiller(senses) {
+  const sure = senses.filter((sense) => !sense.isDoubtful && !sense.way);
+  const fillerIn = languagesOf(sure.filter((sense) => sense.kind === "filler"));
+  const meansMore = (sense) => isVocabulary(sense) && !fillerIn.includes(sense.language);
+  return fillerIn.length > 0 && !sure.some(meansMore);
+}
+
+/**
+ * Reads a query as `words`, the `terms` that they make, and further `phrases` that the lexicon knows.
+ * Terms and phrases span `words[from]` up to `words[to]`.
+ */
+export function readQuery(lexicon, query) {
+  const words = splitWords(query);
+  const known = knownPhrases(lexicon, words);
+  const segments = segment(words, known).map((term) => {
+    const word = words[term.from];
+    return isCharacter(word) ? term : { ...term, senses: sensesOfWord(lexicon, word) };
+  });
+  const counts = countByLanguage(segments, known);
+
+  const terms = segments.map((term) => {
+    const senses = inLikeliestLanguages(term.senses, counts);
+    const text = joinWords(words.slice(term.from, term.to));
+    const isLast = term.to === words.length;
+    const isKnown = senses.some((sense) => !sense.way);
+    const languages = languagesOf(senses.filter((sense) => !sense.isDoubtful));
+    const filler = isFiller(senses);
+    if (!filler && !senses.some((sense) => hasMeaning(sense) || sense.kind === "common")) {
+      senses.push(...sensesOfUnknownWord(lexicon, text, isLast));
+    }
+    const isSurelySpelt = senses.some(
+      (sense) =>
+        !sense.way && (isVocabulary(sense) || sense.kind === "common" || counts[sense.language] > 1)
+    );
+    return { ...term, text, senses, languages, isLast, isKnown, isSurelySpelt, isFiller: filler };
+  });
+  const isAllFiller = terms.every((term) => term.isFiller);
+  if (isAllFiller) for (const term of terms) term.isFiller = false;
+
+  const isWorthKeeping = ({ from, to }) =>
+    !terms.some((term) => term.from === from && term.to === to) &&
+    to - from >= (SHORTEST_INNER_WORD[words[from].script] ?? 1);
+  const phrases = known
+    .filter(isWorthKeeping)
+    .map((phrase) => ({ ...phrase, senses: phrase.senses.filter((sense) => sense.target) }));
+  return { words, terms, phrases, isLineOfFiller: isAllFiller && terms.length > 2 };
+}
