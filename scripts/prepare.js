@@ -7,7 +7,7 @@ import { installDependencies } from "./setUp.js";
 
 /**
  * On Linux, ONNX Runtime's install script downloads CUDA libraries that we do not use, and fails
- * the install where it cannot. Our `allowScripts` has no say once we are someone's dependency, so
+ * the install where it cannot. Our .npmrc has no say once we are someone's dependency, so
  * the package bundles this copy, without the script.
  */
 function dropCudaDownload() {
