@@ -3,7 +3,7 @@ import { wholeOf } from "../services/media/geometry.js";
 /** Anything that a canvas can draw, as the picture that services/media/stills.js describes. */
 export default function canvasPicture(image, { width, height }, close) {
   function draw(region, size, backdrop) {
-    const canvas = new OffscreenCanvas(size.width, size.height);
+    const canvas = Object.assign(document.createElement("canvas"), size);
     const context = canvas.getContext("2d", { willReadFrequently: true });
     if (backdrop) {
       context.fillStyle = backdrop;
@@ -23,8 +23,11 @@ export default function canvasPicture(image, { width, height }, close) {
       draw(wholeOf({ width, height }), size).getImageData(0, 0, size.width, size.height).data,
     async jpeg({ region, size, quality, backdrop }) {
       const { canvas } = draw(region, size, backdrop);
-      const blob = await canvas.convertToBlob({ type: "image/jpeg", quality });
-      return new Uint8Array(await blob.arrayBuffer());
+      // Not toBlob: Chromium encodes that only in idle time, and an import leaves none.
+      const binary = atob(canvas.toDataURL("image/jpeg", quality).split(",")[1]);
+      const bytes = new Uint8Array(binary.length);
+      for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
+      return bytes;
     }
   };
 }

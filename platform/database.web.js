@@ -44,7 +44,9 @@ export default async function openDatabase({ onWaitingForOtherTab }) {
   // Both are missing on a page that is neither https nor localhost.
   if (!navigator.locks || !navigator.storage?.getDirectory) throw new Refusal("storageUnavailable");
 
-  const worker = new Worker(WORKER_URL);
+  // public/index.html starts the first one.
+  const worker = globalThis.earlyDatabaseWorker ?? new Worker(WORKER_URL);
+  delete globalThis.earlyDatabaseWorker;
   const ask = connectTo(worker);
   let releaseLock;
   function close() {

@@ -1,7 +1,7 @@
 import { asRefusal } from "./failures.js";
 
 /** Enough to keep the decoder busy while another save waits for the disk. */
-const SAVES_AT_ONCE = 3;
+const SAVES_AT_ONCE = 4;
 
 /**
  * Saves entries a few at a time, committing them in their order, and returns the summary.
