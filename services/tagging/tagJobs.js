@@ -1,9 +1,8 @@
 // Every read and write of the tagJobs table, and the item states that go with them.
 import { TAG_ATTEMPTS_BEFORE_FAILED, TAG_BACKOFF_MS } from "../../constants/limits.js";
+import { IN_LIST } from "../library/sql.js";
 import { replaceAiTags } from "../library/tags.js";
 import { indexItem } from "../search/searchIndex.js";
-
-const IN_LIST = "IN (SELECT value FROM json_each(?))";
 
 /** The try that follows `failed` is quiet: the item keeps that status unless it succeeds. */
 const statusUnlessFailed = (attempts, status) =>
