@@ -36,10 +36,10 @@ export const PALETTES = {
 };
 
 export const FONTS = {
-  regular: "Inter_400Regular",
-  semibold: "Inter_600SemiBold",
-  bold: "Inter_700Bold",
-  script: "Caveat_700Bold"
+  regular: { family: "Inter_400Regular", weight: "400" },
+  semibold: { family: "Inter_600SemiBold", weight: "600" },
+  bold: { family: "Inter_700Bold", weight: "700" },
+  script: { family: "Caveat_700Bold", weight: "700" }
 };
 
 export const RADIUS = { field: 10, tile: 14, dialog: 15, chip: 18, sheet: 20, card: 30 };

@@ -17,8 +17,12 @@ const notice = createSlice({
 export const { notify, dismissNotice } = notice.actions;
 export default notice;
 
-export const refusalOf = (error) =>
-  error instanceof Refusal ? { code: error.code, details: error.details } : { code: "unexpected" };
+export function refusalOf(error) {
+  const { code, details } = error instanceof Refusal ? error : new Refusal("unexpected");
+  // eslint-disable-next-line no-console -- the user's message cannot name this cause.
+  if (code === "unexpected") console.error(error);
+  return { code, details };
+}
 
 export function notifyFailure(error) {
   const { code, details } = refusalOf(error);

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import Button from "../../components/common/Button";
 import CenteredCard from "../../components/common/CenteredCard";
@@ -6,6 +7,7 @@ import IconLine from "../../components/common/IconLine";
 import Label from "../../components/common/Label";
 import Screen from "../../components/common/Screen";
 import { APP_NAME } from "../../constants/appName.js";
+import { GUTTER } from "../../constants/theme.js";
 import { hasShareSheet } from "../../platform/host";
 import { finishIntro } from "../../store/preferences";
 
@@ -22,8 +24,15 @@ export default function Intro() {
         {!hasShareSheet && <IconLine icon="content-paste">{t("intro.paste")}</IconLine>}
         <IconLine icon="magnify">{t("intro.find")}</IconLine>
         <IconLine icon="lock-outline">{t("intro.privacy")}</IconLine>
-        <Button testID="start" label={t("intro.start")} onPress={() => dispatch(finishIntro())} />
       </CenteredCard>
+      <Button
+        testID="start"
+        label={t("intro.start")}
+        onPress={() => dispatch(finishIntro())}
+        style={styles.start}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ start: { margin: GUTTER.list, marginTop: 10 } });

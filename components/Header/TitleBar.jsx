@@ -24,7 +24,7 @@ export default function TitleBar({ title, canGoBack = true, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", minHeight: 60, paddingHorizontal: 10 },
-  side: { width: TOUCH_TARGET },
+  bar: { flexDirection: "row", alignItems: "center", paddingVertical: 8, paddingHorizontal: 10 },
+  side: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   title: { flex: 1 }
 });

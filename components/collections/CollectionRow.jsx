@@ -6,7 +6,9 @@ import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FONTS, GUTTER, RADIUS } from "../../constants/theme.js";
+import { fontStyle } from "../../platform/fonts";
 import { DEVICE_DIRECTION, directionProps } from "../../platform/layoutDirection";
+import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
 import themed, { useColors } from "../common/themed";
@@ -80,12 +82,9 @@ export default function CollectionRow({ collection, onRename, onDelete }) {
                 isSwiped ? undefined : router.navigate(`/collection/${collection.id}`)
               }
             >
-              <Thumbnail
-                path={collection.coverThumbPath}
-                icon="folder-heart-outline"
-                size={84}
-                radius={RADIUS.card}
-              />
+              <Thumbnail path={collection.coverThumbPath} size={84} radius={RADIUS.card}>
+                <Icon name="folder-heart-outline" color="softText" />
+              </Thumbnail>
               <View style={styles.words}>
                 <Label kind="strong" numberOfLines={2}>
                   {collection.name}
@@ -127,6 +126,6 @@ const useStyles = themed((colors) =>
       borderTopLeftRadius: RADIUS.sheet,
       borderTopRightRadius: RADIUS.sheet
     },
-    optionText: { color: colors.text, fontFamily: FONTS.regular }
+    optionText: { color: colors.text, ...fontStyle(FONTS.regular) }
   })
 );

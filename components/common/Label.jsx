@@ -1,5 +1,6 @@
 import { StyleSheet, Text } from "react-native";
 import { FONTS } from "../../constants/theme.js";
+import { fontStyle } from "../../platform/fonts";
 import { TEXT_ALIGN_START } from "../../platform/layoutDirection";
 import { useColors } from "./themed";
 
@@ -14,12 +15,12 @@ export default function Label({ kind = "body", color = "text", centered, style, 
 }
 
 const styles = StyleSheet.create({
-  title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 30 },
-  heading: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 26 },
-  strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
-  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
-  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
-  chip: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
-  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
-  wordmark: { fontFamily: FONTS.script, fontSize: 30, lineHeight: 38 }
+  title: { ...fontStyle(FONTS.bold), fontSize: 22, lineHeight: 30 },
+  heading: { ...fontStyle(FONTS.bold), fontSize: 18, lineHeight: 26 },
+  strong: { ...fontStyle(FONTS.semibold), fontSize: 16, lineHeight: 22 },
+  body: { ...fontStyle(FONTS.regular), fontSize: 16, lineHeight: 24 },
+  small: { ...fontStyle(FONTS.regular), fontSize: 14, lineHeight: 20 },
+  chip: { ...fontStyle(FONTS.semibold), fontSize: 13, lineHeight: 18 },
+  caption: { ...fontStyle(FONTS.regular), fontSize: 12, lineHeight: 16 },
+  wordmark: { ...fontStyle(FONTS.script), fontSize: 30, lineHeight: 38 }
 });

@@ -53,7 +53,7 @@ export default function SearchField({ onComposingChange }) {
         ref={field}
         testID="search-input"
         aria-label={t("search.label")}
-        placeholder={t("search.placeholder")}
+        placeholder={t(isSearching ? "search.label" : "search.placeholder")}
         value={text}
         onChangeText={type}
         onFocus={() => dispatch(beginSearch())}

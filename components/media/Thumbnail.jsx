@@ -1,32 +1,27 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import useFileUri from "../../store/useFileUri";
-import Icon from "../common/Icon";
+
 import themed from "../common/themed";
 
-/** A square picture from the library; without one, an icon and any children. */
-export default function Thumbnail({ path, icon, size, radius, fit = "cover", children }) {
+/** A square picture from the library; without one, its children. */
+export default function Thumbnail({ path, size, radius, fit = "cover", children }) {
   const styles = useStyles();
   const uri = useFileUri(path);
   return (
     <View style={[styles.frame, { width: size, height: size, borderRadius: radius }]}>
-      {path ? (
-        // A disk cache would keep a copy after the item is deleted.
-        uri && (
-          <Image
-            source={uri}
-            accessibilityLabel=""
-            contentFit={fit}
-            cachePolicy="memory"
-            style={StyleSheet.absoluteFill}
-          />
-        )
-      ) : (
-        <>
-          <Icon name={icon} color="softText" size={26} />
-          {children}
-        </>
-      )}
+      {path
+        ? // A disk cache would keep a copy after the item is deleted.
+          uri && (
+            <Image
+              source={uri}
+              accessibilityLabel=""
+              contentFit={fit}
+              cachePolicy="memory"
+              style={StyleSheet.absoluteFill}
+            />
+          )
+        : children}
     </View>
   );
 }

@@ -15,6 +15,9 @@ import Thumbnail from "./Thumbnail";
 
 const SPOKEN_LENGTH = 80;
 const BANNER_RATIO = 2;
+const INSET = 5;
+// Keeps the Send target off the middle of a small tile.
+const SEND_OVERHANG = 4;
 
 function Tile({ item, size, testID = "item-tile" }) {
   const { t } = useTranslation();
@@ -39,7 +42,7 @@ function Tile({ item, size, testID = "item-tile" }) {
       >
         <Thumbnail
           path={item.thumbPath}
-          icon="web"
+
           size={size}
           radius={RADIUS.tile}
           fit={isBanner ? "contain" : "cover"}
@@ -80,10 +83,10 @@ function Tile({ item, size, testID = "item-tile" }) {
         <Touchable
           testID="tile-send"
           aria-label={t("item.send")}
-          style={[styles.send, { top: size - TOUCH_TARGET }]}
+          style={[styles.send, { top: size - TOUCH_TARGET + SEND_OVERHANG }]}
           onPress={() => dispatch(sendFromGrid(item))}
         >
-          <View style={[styles.dot, styles.bottomEnd]}>
+          <View style={[styles.dot, styles.sendDot]}>
             <Icon name="send" size={13} color="onScrim" />
           </View>
         </Touchable>
@@ -107,9 +110,9 @@ const useStyles = themed((colors) =>
       justifyContent: "center",
       backgroundColor: colors.scrim
     },
-    topStart: { top: 5, start: 5 },
-    topEnd: { top: 5, end: 5 },
-    bottomEnd: { bottom: 5, end: 5 },
+    topStart: { top: INSET, start: INSET },
+    topEnd: { top: INSET, end: INSET },
+    bottomEnd: { bottom: INSET, end: INSET },
     spinner: { transform: [{ scale: 0.75 }] },
     ring: {
       position: "absolute",
@@ -119,6 +122,7 @@ const useStyles = themed((colors) =>
       borderRadius: RADIUS.tile
     },
     tick: { backgroundColor: colors.primary },
-    send: { position: "absolute", end: 0 }
+    send: { position: "absolute", end: -SEND_OVERHANG },
+    sendDot: { bottom: INSET + SEND_OVERHANG, end: INSET + SEND_OVERHANG }
   })
 );

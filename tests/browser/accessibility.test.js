@@ -7,9 +7,10 @@ import tourScreens from "../support/tourScreens.js";
 const rig = setUpBrowser();
 
 async function findFaults() {
-  // Text that is fading in has too little contrast for a moment.
-  await new Promise((resolve) => setTimeout(resolve, 400));
-  const { violations } = await globalThis.axe.run({ exclude: '[data-testid="notice"]' });
+  // Text that is fading in or out has too little contrast for a moment.
+  do await new Promise((resolve) => setTimeout(resolve, 400));
+  while (document.querySelector('[data-testid="notice"]'));
+  const { violations } = await globalThis.axe.run();
   const faults = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

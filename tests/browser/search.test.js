@@ -112,6 +112,7 @@ test("results page past the first screen, newest first", async (t) => {
   await app.untilTagged(1);
   replyWith(["frog"]);
   await app.importFiles(...(await drawMany(50)));
+  await app.text("Saved: 50").waitFor({ timeout: 120_000 });
   await app.untilTagged(51);
 
   await app.search("frog");

@@ -9,9 +9,11 @@ export const pathOf = (uri) =>
     ? path.join(root, "otherApp", uri.slice(CONTENT.length))
     : decodeURIComponent(uri.replace("file://", ""));
 
+const escape = (part) => encodeURIComponent(part).replaceAll("%2F", "/");
+
 class Entry {
   constructor(base, ...parts) {
-    this.uri = [(base.uri ?? base).replace(/\/$/, ""), ...parts].join("/");
+    this.uri = [(base.uri ?? base).replace(/\/$/, ""), ...parts.map(escape)].join("/");
   }
   get path() {
     return pathOf(this.uri);
