@@ -3,7 +3,7 @@
  * { left, top, right, bottom, area, runs }; right and bottom are exclusive, and `runs` holds
  * row, start and end for each unbroken stretch of pixels.
  */
-export function findBlobs({ data, width, height }, level) {
+export function findBlobs({ data, width, height }, level, minHeight = 1) {
   const runs = [];
   const parents = [];
   const rootOf = (run) => {
@@ -23,16 +23,24 @@ export function findBlobs({ data, width, height }, level) {
       runs.push(y, start, x);
       while (above < firstOfRow && runs[above * 3 + 2] <= start) above++;
       for (let other = above; other < firstOfRow && runs[other * 3 + 1] < x; other++) {
-        parents[rootOf(run)] = rootOf(other);
+        const [mine, theirs] = [rootOf(run), rootOf(other)];
+        parents[Math.max(mine, theirs)] = Math.min(mine, theirs);
       }
     }
     above = firstOfRow;
   }
 
+  // A blob's root is its first run, so specks can be left out before anything is built for them.
+  const heights = new Int32Array(parents.length);
+  for (let run = 0; run < parents.length; run++) {
+    heights[rootOf(run)] = runs[run * 3] - runs[rootOf(run) * 3] + 1;
+  }
+
   const blobs = new Map();
   for (let run = 0; run < parents.length; run++) {
-    const [y, start, end] = [runs[run * 3], runs[run * 3 + 1], runs[run * 3 + 2]];
     const root = rootOf(run);
+    if (heights[root] < minHeight) continue;
+    const [y, start, end] = [runs[run * 3], runs[run * 3 + 1], runs[run * 3 + 2]];
     let blob = blobs.get(root);
     if (!blob) {
       blob = { left: start, top: y, right: end, bottom: y, area: 0, runs: [] };
@@ -81,4 +89,12 @@ export function edgeContrast(blob, { data, width }, reach) {
     sum += data[row + end - 1 - inset] - data[row + Math.min(width - 1, end - 1 + reach)];
   });
   return sum / (blob.runs.length / 3) / 2;
+}
+
+/** The share of the smaller extent that lies in the other. */
+export function overlap(a, b) {
+  const across = Math.min(a.right, b.right) - Math.max(a.left, b.left);
+  const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  const smaller = Math.min(widthOf(a) * heightOf(a), widthOf(b) * heightOf(b));
+  return (Math.max(0, across) * Math.max(0, down)) / smaller;
 }

@@ -5,8 +5,9 @@ import { clamp, cutOut, darkness, lightness, toPlane } from "./pixels.js";
 const LINE_HEIGHT = 56;
 const MAX_LINE_WIDTH = 2400;
 const PAD_X = 20;
-const PAD_Y = +process.env.PY || 12;
-const MARGIN = +process.env.MG || 0.12;
+const PAD_Y = 12;
+// In line heights. Tesseract's slips change with the margin, so the cleanings take turns with two.
+const MARGINS = [0.07, 0.2];
 
 const colourfulness = (red, green, blue) => Math.max(red, green, blue) - Math.min(red, green, blue);
 
@@ -15,7 +16,7 @@ const colourfulness = (red, green, blue) => Math.max(red, green, blue) - Math.mi
  * in several ways and returns each as a plane, the most text-like first. A plane's `from` and `to`
  * say which part of the box it shows, in shares of the box's length.
  */
-export function cleanLine(frame, box, stretch = +process.env.ST || 1) {
+export function cleanLine(frame, box, stretch = 1) {
   const width = clamp(
     Math.round((stretch * LINE_HEIGHT * box.width) / box.height),
     8,
@@ -37,7 +38,7 @@ export function cleanLine(frame, box, stretch = +process.env.ST || 1) {
   const byColour = inkOf(nearness(colourOf(first, crop)));
   return [first, byColour, ...others]
     .filter((ink) => ink?.coverage > 0.5 * first.coverage)
-    .map((ink) => draw(ink, core));
+    .map((ink, index) => draw(ink, core, MARGINS[index % 2]));
 }
 
 /** Letters come before the outline around them, though the outline has more edge. */
@@ -87,9 +88,9 @@ function pixelsOutside(frame, box, crop) {
 }
 
 /** The ink in shades of grey on white, with the narrow margins that Tesseract was trained on. */
-function draw({ plane, blobs, from, to }, core) {
+function draw({ plane, blobs, from, to }, core, marginShare) {
   const extent = extentOf(blobs);
-  const margin = Math.round(MARGIN * heightOf(extent)) + 1;
+  const margin = Math.round(marginShare * heightOf(extent)) + 1;
   const [left, top] = [extent.left - margin, extent.top - margin];
   const [width, height] = [widthOf(extent) + 2 * margin, heightOf(extent) + 2 * margin];
   const data = new Uint8ClampedArray(width * height).fill(255);
@@ -134,7 +135,7 @@ export function partOf(plane, share, length) {
   };
 }
 
-function isBlank({ data, width, height }, x) {
+export function isBlank({ data, width, height }, x) {
   for (let y = 0; y < height; y++) if (data[y * width + x] < 128) return false;
   return true;
 }

@@ -5,7 +5,7 @@ const SERBO_CROATIAN = `i u je da se na ne za sam su od sa a ali ili kad kada ka
   tvoj me te ga mu nema ima treba mogu može hoću bio bila kaže ništa nešto jedan dan koji ako jer`;
 const MALAY_AND_INDONESIAN = `yang dan di ke dari ini itu tidak ada aku saya kamu dia kita kami mereka
   untuk dengan sudah belum lagi juga tapi kalau apa siapa kenapa mana jadi akan masih baru semua
-  satu orang hari makan tidur pergi jangan bukan dulu sampai pun lah terus sendiri punya buat`;
+  satu orang hari makan tidur pergi jangan bukan dulu sampai pun lah terus sendiri punya buat tetap habis pakai selalu`;
 const DANISH_AND_NORWEGIAN = `og i jeg det er en et at til på som med han hun de vi du ikke har var for
   om men så den der når kan skal vil min mit din fra alle bare hvor hvorfor da dag her`;
 
@@ -13,7 +13,8 @@ const WORDS = {
   en: `the a an and or but of to in on at for with from by is are was were be been am i you he she it
     we they me my your his her our their this that these what when who why how not no yes don't can't
     i'm it's you're do does did have has had will would can just like so all if get got go one out up
-    about know now there then than too very good day time people never always oh ok nobody want need`,
+    about know now there then than too very good day time people never always oh ok nobody want need
+    lol omg wtf`,
   tr: `bir ve bu şu ne ben sen biz o da de mi mı mu için ile ama çok daha gibi kadar var yok değil her
     hiç en sonra önce şey beni bana seni sana benim senin neden nasıl diye zaman yine artık bile
     olan oldu evet hayır bugün yarın şimdi sadece`,
@@ -64,12 +65,12 @@ const WORDS = {
     đi làm cái như rất quá nhưng cũng vẫn`,
   id: `${MALAY_AND_INDONESIAN} bisa nggak gak ga enggak gue gua lu lo aja saja banget udah mau karena kok sih
     dong deh nih gimana kayak bilang pas uang mobil kantor kamar sepeda besok kemarin sore pengen
-    ingin cuma malah ternyata bikin lihat liat ketika saat kapan tau teman pakai sebentar selalu butuh
-    coba kabar paham pikir senin jumat obat toko kulkas gratis ibu bapak tetap habis`,
+    ingin cuma malah ternyata bikin lihat liat ketika saat kapan tau teman sebentar butuh
+    coba kabar paham pikir senin jumat obat toko kulkas gratis bapak`,
   ms: `${MALAY_AND_INDONESIAN} boleh tak takde nak je sahaja sangat dah mahu kerana sebab ni tu kat dekat
     macam cakap bila duit wang kereta pejabat bilik basikal esok semalam petang awak kau korang tengok
     rupanya kawan sekejap kejap cuba khabar faham fikir isnin jumaat ubat kedai percuma mak ialah
-    betul tau jom sikit pula pulak balik lepas kena habis`,
+    betul tau jom sikit pula pulak balik lepas kena`,
   ru: `и в не на я что он она с как а то это все всё но ты мы вы они меня мне тебя когда если только уже
     еще ещё нет да был была будет есть очень почему кто где сегодня сейчас чтобы из от по за мой у`,
   uk: `і й в у не на я що він вона з як а то це все але ти ми ви вони мене мені тебе коли якщо тільки

@@ -1,13 +1,13 @@
 import { cleanLine, partOf } from "./cleanLine.js";
+import { aspectOf } from "./pixels.js";
 import { bestOf, countLetters, countOf, readingOf } from "./reading.js";
 import { mayBeLookalikes, startOfUnread, sureLatinWords } from "./scriptClues.js";
 import { VIETNAMESE } from "./scripts.js";
 
-const SURE = +process.env.SURE || 0.93;
-const PROBE_LENGTH = +process.env.PRL || 6;
+const SURE = 0.93;
+const PROBE_LENGTH = 6;
 const SAMPLE_LINES = 3;
 const NOTHING = { ...readingOf([]), fit: 0, letters: 0 };
-const D = process.env.DEBUG_OCR ? console.log : () => {};
 
 /**
  * Reads one item's lines with Tesseract, doing no cleaning or reading twice. Its readings also have
@@ -27,17 +27,16 @@ export function createScriptReader(tesseract, budget) {
     if (!plane) return NOTHING;
     if (!readings.has(plane)) readings.set(plane, {});
     const known = readings.get(plane);
-    if (!known[model] && (await budget.spendOnTesseract(plane))) {
+    if (!known[model] && (await budget.spendOnTesseract(aspectOf(plane)))) {
       known[model] = { ...judge(tesseract.readLine(plane, model), line.reading, script), plane };
-      D("     ", model, known[model].fit.toFixed(2), known[model].text);
     }
     return known[model] ?? NOTHING;
   }
 
   /** Tries the ways of cleaning a line until one reads well. */
-  async function readWell(line, script, model = modelsOf(script)[0]) {
+  async function readWell(line, script, model = modelsOf(script)[0], tries = Infinity) {
     let best = NOTHING;
-    for (const plane of planesOf(line)) {
+    for (const plane of planesOf(line).slice(0, tries)) {
       const reading = await read(line, plane, script, model);
       best = bestOf([best, reading], merit);
       if (best.fit >= SURE || (best.fit > 0.8 && reading.fit < 0.6)) break;
@@ -45,7 +44,7 @@ export function createScriptReader(tesseract, budget) {
     return best;
   }
 
-  /** How well each script reads a short stretch of one cleaning of a line, best first. */
+  /** How well each script reads a short stretch of one cleaning of a line. */
   async function probe(line, cleaning, scripts) {
     const plane = planesOf(line)[cleaning];
     if (!plane) return [];
@@ -56,7 +55,7 @@ export function createScriptReader(tesseract, budget) {
       results.push({ script, fit });
       if (fit >= 0.9 && letters >= 6) break;
     }
-    return results.sort((a, b) => b.fit - a.fit);
+    return results;
   }
 
   /** Languages that share a script differ in a few letters, which the wrong model stumbles on. */

@@ -6,7 +6,7 @@ import { LATIN_LANGUAGES, TESSERACT_SCRIPTS } from "./scripts.js";
 const MAX_LENGTH = 1000;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/gu;
 const HAN_AND_KANA = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
-const ADDRESSES = /\S*[@/]\S*|\S+\.(com|net|org)\b/gi;
+const ADDRESS = /@|:\/\/|^[ur]\/|\.(com|net|org)\b/i;
 
 // Memes in any language borrow Latin words, so the letters of other scripts count for more.
 const SCRIPTS = [
@@ -30,22 +30,24 @@ const ALPHABETS = {
 }; // prettier-ignore
 const TELLING_LETTERS = new Set(Object.values(ALPHABETS).join(""));
 
-// eld has no model of these, and takes each for its nearest relative.
+// eld takes Indonesian for Malay, and knows Serbian only in Cyrillic.
 const ELD_NAMES = { id: "ms", nb: "no" };
 const RELATIVES = [["id", "ms"], ["hr", "sr"], ["da", "nb", "sv"], ["cs", "sk"]]; // prettier-ignore
 
-const P = JSON.parse(process.env.LP || "{}");
-const STATISTICS_WEIGHT = P.s ?? 8;
-const WORD_WEIGHT = P.w ?? 1;
-const LETTER_WEIGHT = P.l ?? 1.2;
-// Most memes are in English or in their owner's language.
-const ENGLISH_HEAD_START = P.e ?? 1.5;
-const HINT_HEAD_START = 1;
-const MIN_LEAD = P.m ?? 1;
+// eld's scores lie closer together outside Latin, where its byte patterns span fewer letters.
+const STATISTICS_WEIGHT = { latin: 12, other: 30 };
+const WORD_WEIGHT = 1.4;
+const FOREIGN_LETTER_WEIGHT = 2;
+// Most memes are in a widely spoken language or in their owner's.
+const HEAD_STARTS = { en: 2, es: 0.6, pt: 0.6, de: 0.6, fr: 0.6, tr: 0.6, id: 0.3, ru: 1, ar: 0.5 };
+const HINT_HEAD_START = 1.2;
+const MIN_LEAD = 1.3;
+const MIN_LIKENESS = 0.6;
 
 /** The language of a text, as one of LANGUAGES, or null where the text says too little. */
 export function detectLanguage(fullText, hint) {
-  const text = fullText.slice(0, MAX_LENGTH).normalize("NFC").replace(ADDRESSES, " ");
+  const chunks = fullText.slice(0, MAX_LENGTH).normalize("NFC").split(/\s+/);
+  const text = chunks.filter((chunk) => !ADDRESS.test(chunk)).join(" ");
   const [script] = SCRIPTS.map((s) => ({ ...s, size: countOf(s.letters, text) * s.weight })).sort(
     (a, b) => b.size - a.size
   );
@@ -77,26 +79,29 @@ function chineseOrJapanese(text, hint) {
 function rank(words, { languages, isLatin }, hint) {
   const distinct = [...new Set(words)];
   const statistics = eld.detect(words.join(" ")).getScores();
-  const letters = [...new Set(words.join(""))].filter((letter) => TELLING_LETTERS.has(letter));
+  const longWords = distinct.filter((word) => word.length > 2).length;
+  // Only Bulgarian writes ъ before a consonant, so there it counts as a letter of its own.
+  const spelling = words.join(" ").replace(/ъ(?![еёюя])/g, "ѝ");
+  const letters = [...new Set(spelling)].filter((letter) => TELLING_LETTERS.has(letter));
   const sureness = Math.sqrt(Math.min(distinct.length, 30));
   return languages
     .map((language) => {
       const name = isLatin && language === "sr" ? "hr" : (ELD_NAMES[language] ?? language);
+      const likeness = statistics[name] ?? 0;
       const common = distinct.filter((word) => COMMON_WORDS[language].has(word));
       const wordScore = common.reduce((sum, word) => sum + (word.length > 1 ? 1 : 0.5), 0);
       const foreign = letters.filter((letter) => !ALPHABETS[language].includes(letter));
       const score =
-        STATISTICS_WEIGHT * sureness * (statistics[name] ?? 0) +
+        STATISTICS_WEIGHT[isLatin ? "latin" : "other"] * sureness * likeness +
         WORD_WEIGHT * wordScore -
-        LETTER_WEIGHT * foreign.length +
-        (language === "en" ? ENGLISH_HEAD_START : 0) +
+        FOREIGN_LETTER_WEIGHT * foreign.length +
+        (HEAD_STARTS[language] ?? 0) +
         (language === hint ? HINT_HEAD_START : 0);
       // A name or a lone word fits some language best by chance.
-      const hasEvidence =
-        common.length > 0 ||
-        letters.length > foreign.length ||
-        distinct.length > 3 ||
-        language === "en";
+      const isExpected = language === "en" || language === hint || letters.length > foreign.length;
+      const hasEvidence = common.some((word) => word.length > 1)
+        ? isExpected || distinct.length > 2
+        : likeness >= MIN_LIKENESS && (isExpected || longWords > 3);
       return { language, score, hasEvidence };
     })
     .sort((a, b) => b.score - a.score);

@@ -1,19 +1,19 @@
 import { countLetters, countOf, readingOf } from "./reading.js";
 
 // Tesseract is less sure of a right reading than PP-OCR is of a wrong one.
-const MIN_CONFIDENCE = { paddle: 0.8, english: +process.env.MC || 0.7, otherScript: 0.55 };
+const MIN_CONFIDENCE = { paddle: 0.8, english: 0.7, otherScript: 0.55 };
 const WIDE_LETTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 const SITE =
   /^\W*(https?:|www\.)|[\p{L}\d]{2}\.(com|net|org|ru|pl|de|es|br|ro|co|io|me|tv|app|cc)\W*($|\/)/iu;
 const HANDLE = /^\W?(@|[ur]\/|(fb|ig)[:/])\S/iu;
 const MEME_TOOL =
-  /img\s?f[li]ip|mematic|meme\s?(generator|center|crunch|droid|maker|base)|make\s?a\s?meme|quick\s?meme|ifunny|9gag|kapwing|cheezburger|shutterstock|getty\s?images/i;
+  /img\s?f[li]{1,2}p|mem[aá]tic?|meme\s?(generator|center|crunch|droid|maker|base)|make\s?a\s?meme|quick\s?meme|ifunny|9gag|kapwing|cheezburger|shutterstock|getty\s?images/i;
 
 /** One frame's lines, without scenery read as text, stray marks and watermarks. */
 export function dropNoise(lines) {
   const legible = lines
     .map((line) => ({ ...line, reading: withoutStrayMarks(line.reading) }))
-    .filter(isLegible);
+    .filter((line) => isLegible(line) && !isGarbled(line));
   const tallest = Math.max(...legible.map(({ box }) => box.height));
   return legible.filter((line) => !isWatermark(line, tallest));
 }
@@ -32,9 +32,17 @@ function isLegible({ reading: { text, confidence }, engine }) {
   return size >= 2 && confidence >= needed;
 }
 
+/** Another script read as Latin comes out with capitals and digits inside its words. */
+function isGarbled({ reading: { words, confidence }, engine }) {
+  if (engine === "otherScript" || confidence > 0.85) return false;
+  const odd = words.filter(({ text }) => /\p{Ll}\p{Lu}|\p{L}[\d/®]\p{L}/u.test(text));
+  return odd.length >= 0.25 * words.length;
+}
+
 /** An address or a name in small print or on the rim. As the caption itself, it stays. */
 function isWatermark({ reading: { text, words }, box, frame }, tallest) {
   if (words.length > 4) return false;
+  if (/^made with$/i.test(text) && box.height < 0.7 * tallest) return true;
   const isSmall = box.height < 0.06 * Math.max(frame.width, frame.height);
   if (MEME_TOOL.test(text)) return isSmall;
   const isAddress =

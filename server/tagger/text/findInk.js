@@ -2,11 +2,12 @@ import { edgeContrast, encloses, findBlobs, forEachRun, heightOf, widthOf } from
 
 // Shares of the way from the line's faintest value to its strongest.
 const LEVELS = [0.5, 0.68, 0.84, 0.93];
-const MIN_PEAK = +process.env.MP || 0.68;
-const MAX_DULLNESS = +process.env.DU || 0.06;
+const MIN_PEAK = 0.68;
+const MAX_DULLNESS = 0.06;
+const MAX_THICKNESS = 1.7;
 const MIN_RANGE = 30;
 const DOT_AREA = 60;
-const MIN_SHARPNESS = +process.env.CT || 0.5;
+const MIN_SHARPNESS = 0.4;
 
 /**
  * The blobs of a line's plane that may be letters: strong, within the line, and apart from the
@@ -22,17 +23,19 @@ export function findInk(plane, core, outside) {
 
   const mask = new Uint8Array(plane.data.length);
   const found = [];
-  let usualMean;
+  let usualMean, usualThickness;
   // A letter that bleeds into the scenery at one level comes free at a higher one.
   for (const level of LEVELS) {
     const fresh = findBlobs(plane, faint + level * range)
       .filter(
         (blob) => !mask[blob.runs[0] * plane.width + blob.runs[1]] && isInLine(blob, plane, core)
       )
-      .map((blob) => Object.assign(blob, strengthOf(blob, plane)))
+      .map((blob) => Object.assign(blob, measure(blob, plane, faint + level * range)))
       .filter(({ peak }) => peak >= faint + MIN_PEAK * range);
-    usualMean ??= medianByArea(fresh, ({ mean }) => mean);
+    usualMean ??= median(fresh, ({ mean }) => mean);
+    usualThickness ??= median(fresh, ({ thickness }) => thickness);
     for (const blob of fresh) {
+      if (blob.thickness > MAX_THICKNESS * usualThickness) continue;
       if (blob.area > DOT_AREA && blob.mean < usualMean - MAX_DULLNESS * range) continue;
       forEachRun(blob, (y, start, end) =>
         mask.fill(1, y * plane.width + start, y * plane.width + end)
@@ -41,15 +44,12 @@ export function findInk(plane, core, outside) {
     }
   }
 
-  const contrast = medianByArea(found, (blob) => blob.contrast);
+  const contrast = median(found, (blob) => blob.contrast);
   const sharp = found.filter((blob) => blob.contrast > MIN_SHARPNESS * contrast);
   const blobs = sharp.filter((blob) => !isCounter(blob, sharp, mask, plane.width));
   if (blobs.length === 0) return null;
   const coverage = coverageOf(blobs, plane, core);
-  const [from, to] = [
-    faint + (+process.env.FR || 0.25) * range,
-    faint + (+process.env.TO || 0.85) * range
-  ];
+  const [from, to] = [faint + 0.3 * range, faint + 0.85 * range];
   return { plane, blobs, mask, coverage, score: coverage * contrast, from, to };
 }
 
@@ -87,15 +87,18 @@ function isInLine({ left, top, right, bottom, area }, { width, height }, core) {
   return !touchesEdge && overlapsLine && right > core.left && left < core.right && area > 3;
 }
 
-function strengthOf(blob, { data, width }) {
-  let [peak, sum] = [0, 0];
+/** A stroke's `thickness` is its area over half its `edge`, the length of its outline. */
+function measure(blob, { data, width }, level) {
+  let [peak, sum, edge] = [0, 0, 0];
   forEachRun(blob, (y, start, end) => {
+    edge += 2;
     for (let pixel = y * width + start; pixel < y * width + end; pixel++) {
       peak = Math.max(peak, data[pixel]);
       sum += data[pixel];
+      if (data[pixel - width] <= level) edge += 2;
     }
   });
-  return { peak, mean: sum / blob.area };
+  return { peak, mean: sum / blob.area, edge, thickness: (2 * blob.area) / edge };
 }
 
 /** Scenery seen through the hole of an outlined letter. A wide blob there is the bar of a Θ. */
@@ -127,9 +130,10 @@ function coverageOf(blobs, { width, height }, core) {
   return inked.reduce((sum, value) => sum + value, 0) / widthOf(core);
 }
 
-function medianByArea(blobs, valueOf) {
-  let left = blobs.reduce((sum, blob) => sum + blob.area, 0) / 2;
+/** Weighted by outline, so that neither specks nor a large patch of scenery decide. */
+function median(blobs, valueOf) {
+  let left = blobs.reduce((sum, blob) => sum + blob.edge, 0) / 2;
   const sorted = [...blobs].sort((a, b) => valueOf(a) - valueOf(b));
-  const middle = sorted.find((blob) => (left -= blob.area) <= 0);
+  const middle = sorted.find((blob) => (left -= blob.edge) <= 0);
   return middle && valueOf(middle);
 }

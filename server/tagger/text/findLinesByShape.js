@@ -1,11 +1,11 @@
-import { edgeContrast, extentOf, findBlobs, heightOf, widthOf } from "./blobs.js";
+import { edgeContrast, extentOf, findBlobs, heightOf, overlap, widthOf } from "./blobs.js";
 import { boxAround, darkness, lightness, toPlane } from "./pixels.js";
 
 const LEVELS = [90, 135, 180, 225];
 const MIN_LETTER_HEIGHT = 6;
 const MIN_CONTRAST = 45;
-const MAX_LETTERS = 6000;
-const MIN_SCORE = +process.env.MS || 120;
+const MAX_LETTERS = 4000;
+const MIN_SCORE = 120;
 
 /**
  * Finds lines without a network: rows of sharp, letter-sized blobs that stand on one baseline.
@@ -33,9 +33,9 @@ const byScore = (a, b) => b.score - a.score;
 
 function lettersAt(plane, level) {
   const letters = [];
-  for (const blob of findBlobs(plane, level)) {
+  for (const blob of findBlobs(plane, level, MIN_LETTER_HEIGHT)) {
     const [width, height] = [widthOf(blob), heightOf(blob)];
-    if (height < MIN_LETTER_HEIGHT || height > plane.height * 0.7 || width > height * 9) continue;
+    if (height > plane.height * 0.7 || width > height * 9) continue;
     if (blob.area < 0.15 * width * height) continue;
     blob.contrast = edgeContrast(blob, plane, height > 40 ? 3 : 2);
     if (blob.contrast > MIN_CONTRAST) letters.push(blob);
@@ -76,13 +76,6 @@ function describe(letters) {
   }
   const extent = extentOf(letters);
   return { ...extent, letters: letters.length, score: score * Math.sqrt(heightOf(extent) / 20) };
-}
-
-function overlap(a, b) {
-  const across = Math.min(a.right, b.right) - Math.max(a.left, b.left);
-  const down = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
-  const smaller = Math.min(widthOf(a) * heightOf(a), widthOf(b) * heightOf(b));
-  return (Math.max(0, across) * Math.max(0, down)) / smaller;
 }
 
 function isSameLine(a, b) {

@@ -1,4 +1,5 @@
-const MIN_LIKENESS = 0.8;
+const MIN_TYPED_LENGTH = 4;
+const MIN_LENGTH_FOR_SLIP = 12;
 
 /**
  * Joins the frames' readings, in order, into lines of text. A line that an earlier frame showed too
@@ -13,7 +14,7 @@ export function mergeFrames(readingsByFrame) {
       const earlier = [...unmatched];
       const twin =
         earlier.find(({ key }) => key === line.key) ??
-        earlier.find(({ key }) => isRepeat(key, line.key));
+        earlier.find((other) => isRepeat(other, line));
       if (!twin) merged.push(line);
       else if (worth(line) > worth(twin)) Object.assign(twin, line);
       unmatched.delete(twin);
@@ -22,16 +23,27 @@ export function mergeFrames(readingsByFrame) {
   return merged.map(({ text }) => text);
 }
 
-const keyOf = (text) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]/gu, "");
+const keyOf = (text) =>
+  text
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]|[\u0300-\u036f]/gu, "");
 const worth = ({ key, confidence }) => key.length * confidence ** 2;
+const digitsOf = (key) => key.replace(/\P{N}/gu, "");
 
-/** The same line with a slip in it, or a caption that is still being typed out. */
+/** A caption that is still being typed out, or the same line with a slip in it. */
 function isRepeat(a, b) {
-  const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
-  if (shorter.length >= 4 && longer.startsWith(shorter)) return true;
-  if (a.replace(/\D/g, "") !== b.replace(/\D/g, "") && shorter.length < 20) return false;
-  const slips = Math.min(2, Math.floor(longer.length * (1 - MIN_LIKENESS) * 0.75));
-  return longer.length - shorter.length <= slips && editDistance(a, b) <= slips;
+  const [shorter, longer] = a.key.length < b.key.length ? [a.key, b.key] : [b.key, a.key];
+  if (digitsOf(shorter) !== digitsOf(longer)) return false;
+  if (shorter.length >= MIN_TYPED_LENGTH && longer.startsWith(shorter)) return true;
+  // Two sure readings that differ are two lines: "I can", then "I can't".
+  const mayHaveSlipped = Math.min(a.confidence, b.confidence) < 0.985;
+  const slips = Math.min(3, Math.floor(longer.length / MIN_LENGTH_FOR_SLIP));
+  return (
+    mayHaveSlipped &&
+    longer.length - shorter.length <= slips &&
+    editDistance(shorter, longer) <= slips
+  );
 }
 
 function editDistance(a, b) {

@@ -3,13 +3,15 @@ import { openPaddleSession } from "./paddleSession.js";
 import { resize } from "./pixels.js";
 
 // Captions are large, so a small map finds them, at a quarter of the cost. Small print gets a second.
-const QUICK_PIXELS = +process.env.QP || 200_000;
+const QUICK_PIXELS = 200_000;
 const FINE_PIXELS = 640_000;
 const SMALL_PRINT_HEIGHT = 13;
 const MAX_ENLARGEMENT = 2;
 const TEXT_LEVEL = 0.25;
+const FAINT_LEVEL = 0.01;
+const MIN_FAINT_SHARE = 0.07;
 const MIN_LINE_SCORE = 0.5;
-const UNSHRINK_RATIO = +process.env.UR || 1.5;
+const UNSHRINK_RATIO = 1.5;
 
 export async function openPaddleDetector(path, threads) {
   const network = await openPaddleSession(path, {
@@ -23,9 +25,12 @@ export async function openPaddleDetector(path, threads) {
     const [width, height] = [side(frame.width), side(frame.height)];
     const { data } = await network.run(resize(frame, width, height));
     const map = { data, width, height };
-    return findBlobs(map, TEXT_LEVEL)
+    const boxes = findBlobs(map, TEXT_LEVEL)
       .filter((blob) => blob.area >= 8 && meanOver(map, blob) >= MIN_LINE_SCORE)
       .map((blob) => fitBox(blob, frame.width / width, frame.height / height));
+    const faintShare =
+      data.reduce((count, value) => count + (value > FAINT_LEVEL), 0) / data.length;
+    return { boxes, faintShare };
   }
 
   /** The box of each line of text in a frame. */
@@ -34,10 +39,11 @@ export async function openPaddleDetector(path, threads) {
       Math.min(most, Math.sqrt(pixels / (frame.width * frame.height)));
     const quick = scaleFor(QUICK_PIXELS, MAX_ENLARGEMENT);
     const fine = scaleFor(FINE_PIXELS, 1.25);
-    const boxes = await findAtScale(frame, quick);
+    const { boxes, faintShare } = await findAtScale(frame, quick);
     const smallPrint = boxes.filter((box) => box.height * quick < SMALL_PRINT_HEIGHT);
-    // One or two small lines are a watermark.
-    return smallPrint.length > 2 && fine > quick * 1.2 ? findAtScale(frame, fine) : boxes;
+    // One or two small lines are a watermark. Print too small to find leaves a haze on the map.
+    const needsFine = smallPrint.length > 2 || (boxes.length === 0 && faintShare > MIN_FAINT_SHARE);
+    return needsFine && fine > quick * 1.2 ? (await findAtScale(frame, fine)).boxes : boxes;
   }
 
   return { findLines, close: network.close };

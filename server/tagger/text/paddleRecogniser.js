@@ -1,28 +1,31 @@
 import { readFile } from "node:fs/promises";
 import yaml from "js-yaml";
 import { openPaddleSession } from "./paddleSession.js";
-import { clamp, cutOut } from "./pixels.js";
+import { cutOut } from "./pixels.js";
 import { mean, readingOf } from "./reading.js";
 
 const LINE_HEIGHT = 48;
-const MAX_LINE_WIDTH = 1920;
 const BLANK = 0;
 // In tight meme fonts the space rarely wins its step, but it always stands out from nothing.
-const SPACE_LEVEL = +process.env.SL || 0.02;
+const SPACE_LEVEL = 0.02;
 
-export async function openPaddleRecogniser(modelPath, charactersPath, threads) {
-  // The failsafe schema keeps characters such as 0 and ~ as strings.
-  const settings = yaml.load(await readFile(charactersPath, "utf8"), {
-    schema: yaml.FAILSAFE_SCHEMA
-  });
-  const classes = ["", ...settings.PostProcess.character_dict, " "];
+/** The characters in PaddlePaddle's inference.yml. The failsafe schema keeps 0 and ~ as strings. */
+export async function readCharacters(path) {
+  const settings = yaml.load(await readFile(path, "utf8"), { schema: yaml.FAILSAFE_SCHEMA });
+  return [...settings.PostProcess.character_dict];
+}
+
+export async function openPaddleRecogniser(modelPath, characters, threads) {
+  const classes = ["", ...characters, " "];
   const half = [0.5, 0.5, 0.5];
   const network = await openPaddleSession(modelPath, { threads, mean: half, deviation: half });
 
-  async function readLine(frame, box) {
-    const width = clamp(Math.round((LINE_HEIGHT * box.width) / box.height), 32, MAX_LINE_WIDTH);
+  /** Reads a box, resampled to be `length` line heights long. */
+  async function readLine(frame, box, length) {
+    const width = Math.max(32, Math.round(LINE_HEIGHT * length));
     const { data, dims } = await network.run(cutOut(frame, box, width, LINE_HEIGHT));
-    if (dims[2] !== classes.length) throw new Error(`${charactersPath} is for another model`);
+    if (dims[2] !== classes.length)
+      throw new Error(`${modelPath} does not match its inference.yml`);
     return decodeSteps(data, classes);
   }
 

@@ -1,7 +1,10 @@
+import "../noTelemetry.js";
+
+// Imported late, so that the setting above is in place first.
+const { InferenceSession, Tensor } = await import("onnxruntime-node");
+
 /** Loads one of PP-OCR's networks. `run(picture)` resolves to its only output. */
 export async function openPaddleSession(path, { threads, mean, deviation }) {
-  process.env.ORT_DISABLE_TELEMETRY = "1";
-  const { InferenceSession, Tensor } = await import("onnxruntime-node");
   const session = await InferenceSession.create(path, {
     intraOpNumThreads: threads,
     // Every picture has another size, and the arena would keep the largest for good.

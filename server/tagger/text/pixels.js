@@ -55,6 +55,8 @@ export const darkness = (red, green, blue) => 255 - lightness(red, green, blue);
 
 export const clamp = (value, least, most) => (value < least ? least : value > most ? most : value);
 
+export const aspectOf = ({ width, height }) => width / height;
+
 export function boxAround({ left, top, width, height }) {
   return { x: left + width / 2, y: top + height / 2, width, height, angle: 0 };
 }

@@ -1,35 +1,55 @@
+import { aspectOf } from "./pixels.js";
 import { bestOf, countLetters } from "./reading.js";
 
 const MIN_LINE_HEIGHT = 7;
 const UPRIGHT_ASPECT = 1.8;
+// Lengths are in line heights.
+const MAX_LENGTH = 48;
+const GLANCE_LENGTH = 4;
+// A screenshot's plain print reads as well squeezed, in two thirds of the time. Captions do not.
+const DENSE_LENGTH = 150;
+const DENSE_SQUEEZE = 0.65;
 
-/** Every frame's lines as { frame, box, reading }. The largest print is read first. */
+/** Every frame's lines as { frame, box, reading, engine }. The largest print is read first. */
 export async function readWithPaddle(frames, { detector, recogniser, budget }) {
   const found = [];
   for (const frame of frames) {
-    for (const box of await detector.findLines(frame)) found.push({ frame, box });
-  }
-  const thickness = ({ box }) => Math.min(box.width, box.height);
-  const lines = [];
-  for (const { frame, box } of found.sort((a, b) => thickness(b) - thickness(a))) {
-    if (thickness({ box }) < MIN_LINE_HEIGHT) break;
-    const attempts = [];
-    for (const turned of directionsOf(box)) {
-      if (!(await budget.spendOnPaddle(turned))) break;
-      attempts.push({
-        frame,
-        box: turned,
-        engine: "paddle",
-        reading: await recogniser.readLine(frame, turned)
-      });
-    }
-    if (attempts.length === 0) continue;
-    lines.push(
-      bestOf(attempts, ({ reading }) => reading.confidence ** 4 * countLetters(reading.text))
+    const boxes = (await detector.findLines(frame)).filter(
+      (box) => thicknessOf(box) >= MIN_LINE_HEIGHT
     );
+    const isDense = boxes.reduce((sum, box) => sum + aspectOf(box), 0) > DENSE_LENGTH;
+    found.push(...boxes.map((box) => ({ frame, box, squeeze: isDense ? DENSE_SQUEEZE : 1 })));
+  }
+
+  async function read({ frame, squeeze }, box) {
+    const length = Math.min(MAX_LENGTH, aspectOf(box) * (aspectOf(box) > 6 ? squeeze : 1));
+    if (!(await budget.spendOnPaddle(length))) return null;
+    return { frame, box, engine: "paddle", reading: await recogniser.readLine(frame, box, length) };
+  }
+
+  const lines = [];
+  for (const line of found.sort((a, b) => thicknessOf(b.box) - thicknessOf(a.box))) {
+    // On a page in a script that PP-OCR passes over, a glance shows that a line is one more of them.
+    if (
+      lines.filter(isBlank).length > 3 + lines.length / 2 &&
+      aspectOf(line.box) > 2 * GLANCE_LENGTH
+    ) {
+      const glance = await read(line, { ...line.box, width: GLANCE_LENGTH * line.box.height });
+      if (glance && isBlank(glance)) {
+        lines.push({ ...glance, box: line.box });
+        continue;
+      }
+    }
+    const attempts = [];
+    for (const box of directionsOf(line.box)) attempts.push(await read(line, box));
+    if (attempts[0]) lines.push(bestOf(attempts.filter(Boolean), merit));
   }
   return lines;
 }
+
+const thicknessOf = (box) => Math.min(box.width, box.height);
+const isBlank = ({ reading }) => countLetters(reading.text) === 0;
+const merit = ({ reading }) => reading.confidence ** 4 * countLetters(reading.text);
 
 /** A tall box is a column of Chinese or Japanese, or a line on its side. */
 function directionsOf(box) {

@@ -29,13 +29,15 @@ export const TESSERACT_SCRIPTS = [
   { name: "Greek", letters: /\p{sc=Greek}/gu, models: { el: "ell" }, resemblesLatin: true }
 ];
 
+const named = (name) => TESSERACT_SCRIPTS.find((script) => script.name === name);
+export const [CYRILLIC, GREEK] = [named("Cyrillic"), named("Greek")];
+
 /** Latin, but PP-OCR has no class for most of its vowels. */
 export const VIETNAMESE = {
   name: "Vietnamese",
   letters: /\p{sc=Latin}/gu,
   models: { vi: "vie" }
 };
-export const VIETNAMESE_ONLY_LETTERS = /[\u1ea0-\u1ef9ơư]/giu;
 
 export const TESSERACT_LANGUAGES = [...TESSERACT_SCRIPTS, VIETNAMESE].flatMap(({ models }) =>
   Object.values(models)

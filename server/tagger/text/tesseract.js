@@ -7,7 +7,8 @@ import { mean, readingOf } from "./reading.js";
 // heap, and has no network or disk to reach.
 const require = createRequire(import.meta.url);
 const ENGINE = "tesseract.js-core/tesseract-core-simd-lstm.js";
-const BUNDLED_ENGLISH = "@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz";
+export const BUNDLED_ENGLISH =
+  require.resolve("@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz");
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 const SYLLABIC = ["kor", "tha"];
 const [WORD, SYMBOL] = [3, 4];
@@ -29,7 +30,7 @@ export async function openTesseract() {
     const failed = reader.Init("/", language, LSTM_ONLY);
     engine.FS.unlink(`/${language}.traineddata`);
     if (failed) throw new Error(`Tesseract's data for ${language} is damaged`);
-    reader.SetPageSegMode(+process.env.PSM || RAW_LINE);
+    reader.SetPageSegMode(RAW_LINE);
     reader.SetVariable("tessedit_do_invert", "0");
     reader.SetVariable("user_defined_dpi", "300");
     if (SYLLABIC.includes(language)) reader.SetVariable("preserve_interword_spaces", "1");
@@ -67,7 +68,7 @@ export async function openTesseract() {
     return pieces.filter(({ text }) => text.trim());
   }
 
-  load("eng", gunzipSync(await readFile(require.resolve(BUNDLED_ENGLISH))));
+  load("eng", gunzipSync(await readFile(BUNDLED_ENGLISH)));
   return {
     load,
     readLine,
