@@ -7,12 +7,20 @@ import browsing from "./browsing";
 import notice from "./notice";
 import preferences, { loadPreferences, selectLanguage } from "./preferences";
 import premium, { refreshEntitlement } from "./premium";
-import queries, { readAgain } from "./queries";
+import queries, { readAgain, readFirstScreen } from "./queries";
 import saving from "./saving";
 import selection from "./selection";
-import tasks from "./tasks";
+import tasks, { selectIsAnyRunning } from "./tasks";
 
-const REREAD_PERIOD_MS = 200;
+// Each new item moves every tile, so redrawing at the usual pace would slow an import down.
+const REREAD_PERIOD_MS = { usual: 200, duringTask: 1000 };
+
+function rereadOnChange(store, events) {
+  const reread = () => store.dispatch(readAgain());
+  const soon = throttle(reread, REREAD_PERIOD_MS.usual);
+  const later = throttle(reread, REREAD_PERIOD_MS.duringTask);
+  events.subscribe(() => (selectIsAnyRunning(store.getState()) ? later() : soon()));
+}
 
 /** Opens the library, then starts the work that needs the network without waiting for it. */
 export default async function openStore({ onWaitingForOtherTab }) {
@@ -49,7 +57,9 @@ export default async function openStore({ onWaitingForOtherTab }) {
     devTools: false
   });
 
-  services.events.subscribe(throttle(() => store.dispatch(readAgain()), REREAD_PERIOD_MS));
+  rereadOnChange(store, services.events);
+  await store.dispatch(readFirstScreen());
+
   device.network.onChange(() => store.dispatch(refreshEntitlement()));
   store.dispatch(refreshEntitlement());
   // Fetched now, so that a browser that goes offline later still has the lexicon.

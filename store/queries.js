@@ -2,6 +2,8 @@ import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import { refusalOf } from "./notice";
 
 const LIBRARY = "Library";
+// Whole rows of the grid.
+const PAGE_SIZE = 60;
 const MOST_SENT_SHOWN = 3;
 
 async function findItems({ search, library }, request) {
@@ -45,6 +47,21 @@ const queries = createApi({
       ])
     )
 });
+
+/** The argument of the page query that holds the item at `position`. */
+export const pageAround = (position, filter) => ({
+  ...filter,
+  offset: position - (position % PAGE_SIZE),
+  limit: PAGE_SIZE
+});
+
+/** Reads what Library opens with, so that its first drawing is complete. */
+export const readFirstScreen = () => (dispatch) =>
+  Promise.all(
+    [["counts", {}], ["page", pageAround(0)], ["collections"]].map(([name, argument]) =>
+      dispatch(queries.endpoints[name].initiate(argument))
+    )
+  );
 
 export const readAgain = () => queries.util.invalidateTags([LIBRARY]);
 

@@ -1,7 +1,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 import throttle from "../services/throttle.js";
+import { readAgain } from "./queries";
 
-const PROGRESS_PERIOD_MS = 100;
+const PROGRESS_PERIOD_MS = 250;
 
 /** Long jobs by name: `{ progress, controller }` while one runs, `{ summary }` when it has a report. */
 const tasks = createSlice({
@@ -42,9 +43,12 @@ export const runTask = (name, work) => async (dispatch) => {
     throw error;
   } finally {
     dispatch(dismissTask(name));
+    dispatch(readAgain());
   }
 };
 
 export const cancelTask = (name) => (_, getState) => getState().tasks[name]?.controller?.abort();
 
 export const selectIsRunning = (name) => (state) => Boolean(state.tasks[name]?.progress);
+export const selectIsAnyRunning = (state) =>
+  Object.values(state.tasks).some((task) => task.progress);

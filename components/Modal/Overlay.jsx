@@ -5,14 +5,27 @@ import { GUTTER, MAX_PAGE_WIDTH, RADIUS } from "../../constants/theme.js";
 import Label from "../common/Label";
 import themed from "../common/themed";
 
-/** A centred dialog or a bottom sheet. It is open for as long as it is rendered. */
-export default function Overlay({ kind, title, onDismiss, holdsTyping, footer, children }) {
+/**
+ * A centred dialog or a bottom sheet. It is open for as long as it is rendered.
+ * `isInline` draws it inside its parent instead of in a native modal.
+ */
+export default function Overlay({
+  kind,
+  title,
+  onDismiss,
+  holdsTyping,
+  isInline,
+  footer,
+  children
+}) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isSheet = kind === "sheet";
   return (
     <Modal
       isVisible
+      coverScreen={!isInline}
+      aria-modal
       role="dialog"
       aria-label={title}
       animationIn={isSheet ? "slideInUp" : "fadeIn"}

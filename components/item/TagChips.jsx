@@ -85,7 +85,7 @@ export default function TagChips({ item }) {
 const useStyles = themed((colors) =>
   StyleSheet.create({
     chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
-    chip: { flexDirection: "row", alignItems: "center", maxWidth: "100%" },
+    chip: { flexDirection: "row", alignItems: "center", maxWidth: "100%", isolation: "isolate" },
     // Drawn behind the controls, so that it can be slimmer than their touch targets.
     pill: {
       position: "absolute",

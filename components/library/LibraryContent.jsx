@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { setFilter } from "../../store/browsing";
-import { useCountsQuery } from "../../store/queries";
+import { pageAround, useCountsQuery, usePageQuery } from "../../store/queries";
 import Button from "../common/Button";
 import CenteredCard from "../common/CenteredCard";
 import LoadFailure from "../common/LoadFailure";
-import PagedGrid, { usePage } from "../media/PagedGrid";
+import PagedGrid from "../media/PagedGrid";
 import MostSent from "./MostSent";
 import ResultGrid from "./ResultGrid";
 import useResults from "./useResults";
@@ -18,7 +18,7 @@ export default function LibraryContent({ isComposing }) {
   const { data: counts } = useCountsQuery(filter);
   const { results, error, refetch } = useResults({ query, filter, isComposing });
   // Held during a search too, so that clearing the field shows the grid at once.
-  usePage(filter, 0);
+  usePageQuery(pageAround(0, filter), { selectFromResult: () => ({}) });
   const isFiltered = Boolean(filter.mediaType || filter.collectionId);
 
   if (error) return <LoadFailure refusal={error} onRetry={refetch} />;

@@ -47,7 +47,7 @@ export default function SearchField({ onComposingChange }) {
   }
 
   return (
-    <View role="search" style={styles.box}>
+    <View style={styles.box}>
       <Icon name="magnify" size={22} color="softText" />
       <Input
         ref={field}

@@ -1,18 +1,15 @@
 import { memo } from "react";
-import { usePageQuery } from "../../store/queries";
+import { pageAround, usePageQuery } from "../../store/queries";
 import Grid from "./Grid";
 import TileRow from "./TileRow";
 import useTileSize, { COLUMNS, TILE_GAP } from "./useTileSize";
 
-const PAGE_SIZE = 20 * COLUMNS;
 const onlyData = { selectFromResult: ({ data }) => ({ data }) };
 
-export const usePage = (filter, offset) =>
-  usePageQuery({ ...filter, offset, limit: PAGE_SIZE }, onlyData).data;
-
 const PagedRow = memo(function PagedRow({ first, filter, size }) {
-  const inPage = first % PAGE_SIZE;
-  const page = usePage(filter, first - inPage) ?? [];
+  const request = pageAround(first, filter);
+  const { data: page = [] } = usePageQuery(request, onlyData);
+  const inPage = first - request.offset;
   return (
     <TileRow items={page.slice(inPage, inPage + COLUMNS)} size={size} height={size + TILE_GAP} />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import { hasShareSheet } from "../../platform/host";
 import { closeShare, inspectIncoming, saveShare } from "../../store/saving";
 import { cancelTask } from "../../store/tasks";
 import CollectionChooser from "../collections/CollectionChooser";
@@ -31,6 +32,8 @@ export default function SaveSheet({ share }) {
   const close = () => dispatch(closeShare(share));
   const sheet = {
     kind: "sheet",
+    // iOS never shows a modal that is opened while another one, or a picker, is up.
+    isInline: hasShareSheet,
     title: t("save.title"),
     onDismiss: task?.progress ? undefined : close
   };

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import { refusalOf } from "../../store/notice";
-import openStore from "../../store/openStore";
+import openOnce from "../../store/openOnce";
 
 /** `{ store }` once the library is open, or `{ refusal, retry? }` while it cannot be. */
 export default function useOpenedStore() {
@@ -12,7 +12,7 @@ export default function useOpenedStore() {
       setState({});
       open();
     };
-    openStore({ onWaitingForOtherTab }).then(
+    openOnce({ onWaitingForOtherTab }).then(
       (store) => setState({ store }),
       (error) => setState({ refusal: refusalOf(error), retry })
     );

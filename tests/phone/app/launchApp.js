@@ -16,6 +16,8 @@ jest.mock("../../../services/tagging/createTagQueue.js", () => ({
     jest.requireActual("../../../services/tagging/createTagQueue.js").createTagQueue
   )
 }));
+// Each test is a new launch, though all run in one JavaScript runtime.
+jest.mock("../../../store/openOnce", () => jest.requireActual("../../../store/openStore"));
 jest.mock("expo-file-system", () => require("../library/fakeFileSystem.js"));
 jest.mock("expo-crypto", () => require("../library/node.js").crypto);
 jest.mock("expo-constants", () => ({
