@@ -2,87 +2,69 @@ import { memoise } from "../services/search/memoise.js";
 import { serbianInLatin } from "../services/search/text/otherSpellings.js";
 import { phraseOf, splitWords } from "../services/search/text/splitWords.js";
 
-const ACCENTED_LATIN = /^[\p{sc=Latin} ]+$/u;
+const LATIN = /^[\p{sc=Latin} ]+$/u;
+const KINDS_BY_PRECEDENCE = "filler label synonym narrower broader guess related common".split(" ");
+const precedenceOf = (sense) => KINDS_BY_PRECEDENCE.indexOf(sense.kind);
 
 /** An English word or label as senses name it, and as it is found in the index. */
 export const targetOf = memoise(Infinity, (text) => phraseOf(splitWords(text)));
 
-const idOf = ({ kind, language, target }) => `${kind} ${language} ${target}`;
-
-function keep(entries, key, sense) {
-  if (!entries.has(key)) entries.set(key, new Map());
-  const senses = entries.get(key);
-  const earlier = senses.get(idOf(sense));
-  if (!earlier || earlier.strength < sense.strength) senses.set(idOf(sense), sense);
+function append(lists, key, values) {
+  if (lists.has(key)) lists.get(key).push(...values);
+  else lists.set(key, [...values]);
 }
 
-const PRECEDENCE = [
-  "filler",
-  "label",
-  "synonym",
-  "narrower",
-  "broader",
-  "guess",
-  "related",
-  "common"
-];
-
-/** One sense for each language and target, and no guess where the language has a sure meaning. */
+/** The surest sense for each language and target; no guess at what is filler. */
 function withoutRedundant(senses) {
   const kept = [];
-  for (const kind of PRECEDENCE) {
-    for (const sense of senses.filter((each) => each.kind === kind)) {
-      const isRedundant = kept.some(
-        (other) =>
-          other.language === sense.language &&
-          ((other.target && other.target === sense.target) ||
-            (kind === "guess" && other.kind === "filler" && !sense.isAccented) ||
-            (kind === "common" && PRECEDENCE.indexOf(other.kind) < 3))
-      );
-      if (!isRedundant) kept.push(sense);
-    }
+  const surestFirst = (a, b) => precedenceOf(a) - precedenceOf(b) || b.strength - a.strength;
+  for (const sense of senses.sort(surestFirst)) {
+    const makesItRedundant = (other) =>
+      other.language === sense.language &&
+      (other.target === sense.target ||
+        (sense.kind === "guess" && other.kind === "filler") ||
+        (sense.kind === "common" && ["label", "synonym"].includes(other.kind)));
+    if (!kept.some(makesItRedundant)) kept.push(sense);
   }
   return kept;
 }
 
 // Turkish "su" (water) must not become filler because "şu" (that) folds to it.
-const hidesAWord = (sense, senses) =>
-  sense.kind === "filler" &&
-  sense.isAccented &&
-  senses.some(
-    (other) => other.kind === "label" && other.language === sense.language && !other.isAccented
-  );
+const hides = (accented, plain) =>
+  accented.kind === "filler" && plain.kind === "label" && accented.language === plain.language;
 
-/** Collects the senses of words under their folded keys. */
+/** Collects the senses of words, and files them under their folded keys. */
 export function createEntries() {
-  const folded = new Map();
-  const accented = new Map();
-  const foldedOf = new Map();
+  const byText = new Map();
 
-  function add(text, sense) {
-    const words = splitWords(text);
-    const [key, typed] = [phraseOf(words), phraseOf(words, "typed")];
-    if (!key) return;
-    const isAccented = typed !== key && ACCENTED_LATIN.test(typed);
-    const full = { strength: 1, ...sense, isAccented };
-    keep(folded, key, full);
-    if (sense.language === "sr") keep(folded, serbianInLatin(key).replaceAll("dj", "d"), full);
-    if (!isAccented) return;
-    keep(accented, typed, full);
-    foldedOf.set(typed, key);
+  function add(text, { kind, language, target, strength = 1 }) {
+    append(byText, text, [{ kind, language, target, strength }]);
   }
 
   /** `[key, senses]` in key order. An accented spelling is a key only if it narrows the senses. */
   function sorted() {
-    const narrowing = [...accented].filter(
-      ([typed, senses]) => senses.size < folded.get(foldedOf.get(typed)).size
-    );
-    return [...folded, ...narrowing]
-      .map(([key, found]) => {
-        const senses = [...found.values()];
-        return [key, withoutRedundant(senses.filter((sense) => !hidesAWord(sense, senses)))];
-      })
-      .sort(([a], [b]) => (a < b ? -1 : 1));
+    const byKey = new Map();
+    const accented = [];
+    for (const [text, senses] of byText) {
+      const words = splitWords(text);
+      const [key, typed] = [phraseOf(words), phraseOf(words, "typed")];
+      if (typed !== key && LATIN.test(typed)) accented.push({ key, typed, senses });
+      else if (key) append(byKey, key, senses);
+      const serbian = senses.filter((sense) => sense.language === "sr");
+      if (key && serbian.length) append(byKey, serbianInLatin(key).replaceAll("dj", "d"), serbian);
+    }
+    for (const { key, senses } of accented) {
+      const others = byKey.get(key) ?? [];
+      append(
+        byKey,
+        key,
+        senses.filter((sense) => !others.some((other) => hides(sense, other)))
+      );
+    }
+    for (const { key, typed, senses } of accented) {
+      if (byKey.get(key).some((sense) => !senses.includes(sense))) append(byKey, typed, senses);
+    }
+    return [...byKey.keys()].sort().map((key) => [key, withoutRedundant(byKey.get(key))]);
   }
 
   return { add, sorted };

@@ -8,10 +8,10 @@ import { topItems } from "./topItems.js";
 export function createSearch({ db, lexicon, clock }) {
   async function find({ query, mediaType, collectionId, limit }) {
     const plan = await planQuery(db, await lexicon.open(), cutQuery(query));
-    const seqs = await topItems(db, plan.clauses, { mediaType, collectionId, count: limit + 1 });
+    const top = await topItems(db, plan, { mediaType, collectionId, count: limit + 1 });
     return {
-      results: await explainResults(db, seqs.slice(0, limit), plan),
-      hasMore: seqs.length > limit
+      results: await explainResults(db, top.slice(0, limit), plan),
+      hasMore: top.length > limit
     };
   }
 

@@ -1,16 +1,14 @@
 import { memoise } from "./memoise.js";
-import { matchesClause } from "./scoring.js";
 import { spell } from "./text/splitWords.js";
 import { visitTokens } from "./tokens.js";
 
 const KEPT_LABELS = 2000;
 
 const RESULTS = `
-  SELECT items.id, extractedText AS text, linkTitle AS title, labels, ' ' || tokens || ' ' AS tokens
+  SELECT wanted.key AS place, items.id, extractedText AS text, linkTitle AS title, labels
   FROM json_each(?) AS wanted
   CROSS JOIN items ON items.seq = wanted.value
-  CROSS JOIN searchIndex ON searchIndex.rowid = wanted.value
-  ORDER BY wanted.key`;
+  CROSS JOIN searchIndex ON searchIndex.rowid = wanted.value`;
 
 const isTokenOf = ({ tokens: [first], isPrefix }, token) =>
   isPrefix ? token.startsWith(first) : token === first;
@@ -24,10 +22,12 @@ const tokensOfLabel = memoise(KEPT_LABELS, (label) => {
 /** The tag, or the words of the caption or title, that a clause matched. */
 function matchedBy(clause, row, typed) {
   if (clause.field === "tag") {
+    const labels = JSON.parse(row.labels);
+    const word = clause.tokens[0].slice(1);
     const hasToken = (label) => tokensOfLabel(label).some((token) => isTokenOf(clause, token));
-    return JSON.parse(row.labels).find(hasToken);
+    return labels.find((label) => label === word && hasToken(label)) ?? labels.find(hasToken);
   }
-  if (clause.kind === "literal" && !clause.isPrefix) return typed;
+  if (clause.kind === "literal" && !clause.isPrefix && !clause.isCompletion) return typed;
   let found = null;
   visitTokens(clause.field, row[clause.field] ?? "", (token, words) => {
     if (!found && isTokenOf(clause, token)) found = words;
@@ -35,34 +35,30 @@ function matchedBy(clause, row, typed) {
   return found && spell(found);
 }
 
-function reasonsFor(row, words, clauses) {
-  const isExplained = [];
+const closestFirst = (a, b) => b.quality - a.quality || b.to - b.from - (a.to - a.from);
+
+function reasonsFor(row, matched, { words, terms }) {
+  const isFillerAt = (from) => terms.some((term) => term.isFiller && term.from === from);
   const best = [];
-  for (const clause of clauses) {
-    if (clause.wordsAt.some((at) => isExplained[at]) || !matchesClause(row.tokens, clause))
-      continue;
-    for (const at of clause.wordsAt) isExplained[at] = true;
-    best.push(clause);
-    if (best.length === words.length) break;
+  for (const clause of matched.sort(closestFirst)) {
+    const isTelling = clause.admits || (clause.quality > 0 && !isFillerAt(clause.from));
+    const overlaps = (other) => other.from < clause.to && clause.from < other.to;
+    if (isTelling && !best.some(overlaps)) best.push(clause);
   }
   return best
     .sort((a, b) => a.from - b.from)
     .map((clause) => {
-      const typed = spell(words.slice(clause.from, clause.to));
-      const matched = matchedBy(clause, row, typed) ?? typed;
-      return { typed, matched, field: clause.field, kind: clause.kind };
+      const { from, to, field, kind } = clause;
+      const typed = spell(words.slice(from, to));
+      return { typed, matched: matchedBy(clause, row, typed) ?? typed, field, kind };
     });
 }
 
-/** The results for these seqs, each with the best match of every word of the query that it has. */
-export async function explainResults(db, seqs, { words, terms, clauses }) {
-  if (!seqs.length) return [];
-  const isOnlyFiller = (clause) =>
-    !clause.admits && terms.some((term) => term.isFiller && term.from === clause.from);
-  const bestFirst = clauses
-    .filter((clause) => (clause.quality || clause.admits) && !isOnlyFiller(clause))
-    .sort((a, b) => b.quality - a.quality || b.to - b.from - (a.to - a.from))
-    .map((clause) => ({ ...clause, wordsAt: [...words.keys()].slice(clause.from, clause.to) }));
-  const rows = await db.all(RESULTS, [JSON.stringify(seqs)]);
-  return rows.map((row) => ({ id: row.id, reasons: reasonsFor(row, words, bestFirst) }));
+/** The results for these top items, each with the best match of every word that it has. */
+export async function explainResults(db, items, plan) {
+  if (!items.length) return [];
+  const rows = await db.all(RESULTS, [JSON.stringify(items.map((item) => item.seq))]);
+  return rows
+    .sort((a, b) => a.place - b.place)
+    .map((row) => ({ id: row.id, reasons: reasonsFor(row, items[row.place].matched, plan) }));
 }

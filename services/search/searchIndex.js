@@ -11,7 +11,7 @@ const TABLES = ["searchIndex", "searchTerms", "searchLabels", "searchVersion"];
 const SCHEMA = `
   ${TABLES.map((table) => `DROP TABLE IF EXISTS ${table};`).join("")}
   CREATE VIRTUAL TABLE searchIndex USING fts5(
-    tokens, labels UNINDEXED, tokenize = 'ascii', detail = none, columnsize = 0, prefix = '2 3'
+    tokens, labels UNINDEXED, tokenize = 'ascii', detail = none, columnsize = 0, prefix = '2 3 4'
   );
   INSERT INTO searchIndex (searchIndex, rank) VALUES ('secure-delete', 1);
   CREATE TABLE searchTerms (

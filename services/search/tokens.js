@@ -2,18 +2,23 @@ import { couldBeSerbian, otherSpellings } from "./text/otherSpellings.js";
 import { isCharacter, joinWords, splitWords } from "./text/splitWords.js";
 
 /** Raise this with any change to folding, tokens or the index's tables: the index is rebuilt. */
-export const TOKENIZER_VERSION = 1;
+export const TOKENIZER_VERSION = 2;
 
 // A token is a mark, which says where the word stands, and then the folded word. Tokens whose mark
 // starts with 0 are left out of the table of terms, and share one entry of each prefix index.
 export const LABEL_MARK = "l";
 export const MARKS = {
-  tag: { word: "w", respelled: "x", pair: "0pw" },
-  text: { word: "t", respelled: "a", pair: "0pt" },
-  title: { word: "h", respelled: "b", pair: "0ph" }
+  tag: { word: "w", respelled: "x", pair: "00pw" },
+  text: { word: "t", respelled: "a", pair: "00pt" },
+  title: { word: "h", respelled: "b", pair: "00ph" }
 };
 
-export const mediaTypeToken = (mediaType) => `0mt${mediaType}`;
+export const TERM_MARKS = [
+  LABEL_MARK,
+  ...Object.values(MARKS).flatMap((marks) => [marks.word, marks.respelled])
+];
+
+export const mediaTypeToken = (mediaType) => `00mt${mediaType}`;
 
 export const isTerm = (token) => token[0] !== "0";
 
@@ -24,7 +29,7 @@ export function visitTokens(field, text, visit) {
   const mayBeSerbian = couldBeSerbian(text);
   if (field === "tag" && words.length) visit(LABEL_MARK + joinWords(words), words);
   words.forEach((word, at) => {
-    visit(marks.word + word.text, [word]);
+    if (field !== "tag" || words.length > 1) visit(marks.word + word.text, [word]);
     for (const spelling of otherSpellings(word, mayBeSerbian)) {
       visit(marks.respelled + spelling, [word]);
     }

@@ -40,6 +40,7 @@ function prefixClauses(term, word, isAlone) {
   if (!term.isLast && word.text.length < SHORTEST_PART) return [];
   // In "red car", a cartoon is no match. Languages with long endings do need the longer words.
   const isWhole = !isAlone && term.isKnown && !term.isFiller && term.languages.includes("en");
+  if (isWhole && !term.isLast) return [];
   const discount = isWhole ? DISCOUNT.startOfAnotherWord : 1;
   const more = { isPrefix: true, admits: isWhole ? ADMITS.whenNone : ADMITS.always };
   const prefix = (field, quality, mark) =>
@@ -68,7 +69,7 @@ function spellingClauses(term, word) {
 function splitClauses(term, { text }) {
   const clauses = [];
   for (let at = SHORTEST_PART; at <= text.length - SHORTEST_PART; at++) {
-    const tokens = [text.slice(0, at), text.slice(at)].map((part) => MARKS.tag.word + part);
+    const tokens = [text.slice(0, at), text.slice(at)].map((part) => LABEL_MARK + part);
     clauses.push(clause(term, "tag", "typo", QUALITY.typo.tag, tokens));
   }
   return clauses;
@@ -129,7 +130,8 @@ function joinedClauses({ words, terms }) {
         label,
         ...inEachField((field, marks) =>
           clause(span, field, "form", QUALITY.respelled[field], [marks.word + text], { isPrefix })
-        )
+        ),
+        ...(isPrefix ? [{ ...label, quality: QUALITY.prefix.tag, isPrefix }] : [])
       ];
     })
   );
@@ -141,8 +143,14 @@ function meaningClauses(span, { target, kind, quality, admits, isInCaptions }) {
     clause(span, field, kind, quality * discount, tokens, { admits: Math.min(admits, most) });
   const clauses = [make("tag", 1, [LABEL_MARK + parts.join("")])];
   if (isInCaptions === undefined) return clauses;
-  const asWords = (marks) => parts.map((part) => marks.word + part);
-  clauses.push(make("tag", DISCOUNT.partOfLabel, asWords(MARKS.tag)));
+  const mark = parts.length === 1 ? MARKS.tag.word : LABEL_MARK;
+  clauses.push(
+    make(
+      "tag",
+      DISCOUNT.partOfLabel,
+      parts.map((part) => mark + part)
+    )
+  );
   if (!isInCaptions) return clauses;
   const words = parts.map((text) => ({ text, script: "spaced" }));
   const most = kind === "synonym" ? ADMITS.whenFew : ADMITS.always;

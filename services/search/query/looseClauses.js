@@ -1,5 +1,5 @@
 import { countTypos } from "../text/typos.js";
-import { LABEL_MARK } from "../tokens.js";
+import { LABEL_MARK, MARKS } from "../tokens.js";
 import { clause, inEachField } from "./clauses.js";
 import { ADMITS, DISCOUNT, QUALITY } from "./qualities.js";
 
@@ -9,9 +9,12 @@ const MOST_SIMILAR_WORDS = 24;
 
 function wherePresent(library, term, word, kind, qualities, discount = 1, more = undefined) {
   return inEachField((field, marks) =>
-    [marks.word, marks.respelled, ...(field === "tag" ? [LABEL_MARK] : [])]
+    [...(field === "tag" ? [LABEL_MARK] : []), marks.word, marks.respelled]
       .filter((mark) => library.countOf(mark + word))
-      .map((mark) => clause(term, field, kind, qualities[field] * discount, [mark + word], more))
+      .map((mark) => {
+        const part = mark === MARKS.tag.word ? DISCOUNT.partOfLabel : 1;
+        return clause(term, field, kind, qualities[field] * part * discount, [mark + word], more);
+      })
   );
 }
 

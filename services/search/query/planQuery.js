@@ -17,17 +17,32 @@ const PAIR = 0.11;
 // Pairs are not counted in the table of terms; few items have any one of them.
 const ASSUMED_PAIR_COUNT = 50;
 
+const MANY_MATCHES = 2000;
+const INDIRECT_MATCHES_KEPT = 12;
+
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const shareOf = ({ each, inAll }, count) => Math.min(each, inAll / count);
 const covers = (span, term) => span.from <= term.from && term.to <= span.to;
 
-/** At most how many items match a clause. */
+/** About how many items match a clause; 0 only if surely none does. */
 function countItems(library, { tokens, isPrefix }) {
   const terms = tokens.filter(isTerm);
   if (!terms.length) return ASSUMED_PAIR_COUNT;
   if (!isPrefix) return Math.min(...terms.map(library.countOf));
-  const longer = library.countLonger(tokens[0]);
-  return longer && longer + library.countOf(tokens[0]);
+  return library.estimateStarting(tokens[0]);
+}
+
+/** FTS5 merges a long prefix's lists whole before it gives any, so a few words are better named. */
+function spellOutPrefix(library, match) {
+  const completions = match.isPrefix && library.completionsOf(match.tokens[0]);
+  if (!completions) return match;
+  const tokens = match.kind === "literal" ? completions : [...match.tokens, ...completions];
+  return tokens.map((token) => ({
+    ...match,
+    tokens: [token],
+    isPrefix: false,
+    isCompletion: true
+  }));
 }
 
 const rarity = (library, count) =>
@@ -50,6 +65,18 @@ function weighTerms(library, terms, clauses) {
   const fillerWeight = average * shareOf(FILLER, terms.length - content.length);
   for (const term of terms) if (term.isFiller) term.weight = fillerWeight;
   return average;
+}
+
+/** A word with a great many close matches has no use for hundreds of rare, indirect ones. */
+function withoutFarFetched(matches, termAt) {
+  const kept = termAt.map(() => 0);
+  const isDispensable = (match) =>
+    match.quality < QUALITY.translation && termAt[match.from].closeMatches >= MANY_MATCHES;
+  const dispensable = matches.filter(isDispensable).sort((a, b) => b.count - a.count);
+  return [
+    ...matches.filter((match) => !isDispensable(match)),
+    ...dispensable.filter((match) => kept[match.from]++ < INDIRECT_MATCHES_KEPT)
+  ];
 }
 
 /** Each word earns its share of its term's weight, times the quality of its best match. */
@@ -122,15 +149,17 @@ export async function planQuery(db, lexicon, text) {
   });
 
   const matches = [
-    ...proposed,
+    ...proposed.flatMap((match) => spellOutPrefix(library, match)),
     ...terms.flatMap((term, at) => formClauses(library, term, forms[at])),
     ...spelt.flatMap((term) => similarWordClauses(lexicon, library, term))
   ].filter((match) => (match.count = countItems(library, match)));
   const average = weighTerms(library, terms, matches);
   const termAt = terms.flatMap((term) => Array(term.to - term.from).fill(term));
   const clauses = [
-    ...matches.map((match) => withPoints(library, { ...query, termAt }, match)),
+    ...withoutFarFetched(matches, termAt).map((match) =>
+      withPoints(library, { ...query, termAt }, match)
+    ),
     ...phraseClauses(query, average, library).filter((phrase) => phrase.count)
   ];
-  return { words, terms, clauses };
+  return { words, terms, clauses, size: library.size };
 }

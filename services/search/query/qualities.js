@@ -15,7 +15,7 @@ export const QUALITY = {
 
 /** What is left of a match's quality for each reason to doubt it. */
 export const DISCOUNT = {
-  partOfLabel: 0.95,
+  partOfLabel: 0.98,
   inCaption: 0.7,
   narrower: 0.94,
   otherLanguage: 0.7,

@@ -1,6 +1,6 @@
 import { isVocabulary } from "../lexicon/senses.js";
 import { isCharacter, joinWords, splitWords } from "../text/splitWords.js";
-import { hasMeaning, sensesOfUnknownWord, sensesOfWord } from "./lookUp.js";
+import { sensesOfUnknownWord, sensesOfWord } from "./lookUp.js";
 import { knownPhrases, segment } from "./segment.js";
 
 // Fewer characters than these, found inside a longer word, are there by chance.
@@ -55,7 +55,9 @@ export function readQuery(lexicon, query) {
   const known = knownPhrases(lexicon, words);
   const segments = segment(words, known).map((term) => {
     const word = words[term.from];
-    return isCharacter(word) ? term : { ...term, senses: sensesOfWord(lexicon, word) };
+    if (!isCharacter(word)) return { ...term, senses: sensesOfWord(lexicon, word) };
+    const isStray = term.to - term.from === 1 && ["kana", "thai"].includes(word.script);
+    return isStray ? { ...term, senses: term.senses.filter((sense) => !sense.target) } : term;
   });
   const counts = countByLanguage(segments, known);
 
@@ -66,13 +68,12 @@ export function readQuery(lexicon, query) {
     const isKnown = senses.some((sense) => !sense.way);
     const languages = languagesOf(senses.filter((sense) => !sense.isDoubtful));
     const filler = isFiller(senses);
-    if (!filler && !senses.some((sense) => hasMeaning(sense) || sense.kind === "common")) {
+    const isSure = (sense) =>
+      isVocabulary(sense) || sense.kind === "common" || counts[sense.language] > 1;
+    if (!filler && !senses.some(isSure)) {
       senses.push(...sensesOfUnknownWord(lexicon, text, isLast));
     }
-    const isSurelySpelt = senses.some(
-      (sense) =>
-        !sense.way && (isVocabulary(sense) || sense.kind === "common" || counts[sense.language] > 1)
-    );
+    const isSurelySpelt = senses.some((sense) => !sense.way && isSure(sense));
     return { ...term, text, senses, languages, isLast, isKnown, isSurelySpelt, isFiller: filler };
   });
   const isAllFiller = terms.every((term) => term.isFiller);

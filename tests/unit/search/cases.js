@@ -49,12 +49,12 @@ export const CASES_BY_KIND = {
     ...whileTyping(saying("you had one job"), "you had one job"),
     ...whileTyping(saying("it is what it is"), "it is what it is"),
     ...whileTyping(tagged("theater"), "theater"),
+    ...whileTyping(tagged("butterfly"), "schmetterling", 7),
     ...whileTyping(tagged("grumpy cat"), "grumpy cat"),
     ...whileTyping(saying("ขอกาแฟก่อน"), "กาแฟ"),
     ...whileTyping(saying("ありがとうございます"), "ありがとう"),
     ...whileTyping(saying("아 출근하기 싫다"), "출근하기"),
-    ...finds(saying("아 출근하기 싫다"), "출ㄱ", "출그", "출근ㅎ", "출근학"),
-    ...whileTyping(tagged("dog"), "köpek", 4)
+    ...finds(saying("아 출근하기 싫다"), "출ㄱ", "출그", "출근ㅎ", "출근학")
   ],
   "word forms": [
     ...finds(tagged("puppy"), "puppies"),
@@ -73,7 +73,7 @@ export const CASES_BY_KIND = {
     ...finds(saying("مدرسة جديدة"), "بالمدرسة")
   ],
   typos: [
-    ...finds(saying("see you on wednesday"), "wednsday", "wedensday", "wensday", "qednesday"),
+    ...finds(saying("see you on wednesday"), "wednsday", "wedensday", "wedensdy", "qednesday"),
     ...finds(tagged("pikachu"), "pikahcu", "picachu", "pikachuu"),
     ...finds(saying("definitely not"), "definately"),
     ...finds(saying("best friend"), "freind"),

@@ -1,0 +1,67 @@
+/** The most points that any of these clauses gives in each group. */
+function mostByGroup(clauses) {
+  const most = new Map();
+  for (const clause of clauses) {
+    for (const [group, points] of clause.points) {
+      most.set(group, Math.max(points, most.get(group) ?? 0));
+    }
+  }
+  return most;
+}
+
+/**
+ * Adds up `lists` of `{ clause, seqs }`. For each item in `seen` it gives the score so far, and the
+ * most that the score could become if the item also matched every `unread` clause: `mostUnread` plus
+ * the item's lead.
+ */
+export function tally(lists, unread, size) {
+  const [scores, leads] = [new Int32Array(size + 1), new Int32Array(size + 1)];
+  const lastGroup = new Uint16Array(size + 1);
+  const isAdmitted = new Uint8Array(size + 1);
+  const seen = [];
+  const stillToGain = mostByGroup(unread);
+  const entries = lists
+    .flatMap(({ clause, seqs }) =>
+      clause.points.map(([group, points]) => ({ group, points, seqs }))
+    )
+    .sort((a, b) => a.group - b.group || b.points - a.points);
+  for (const { group, points, seqs } of entries) {
+    const lead = Math.max(0, points - (stillToGain.get(group) ?? 0));
+    for (let at = 0; at < seqs.length; at++) {
+      const seq = seqs[at];
+      if (lastGroup[seq] > group) continue;
+      if (!lastGroup[seq]) seen.push(seq);
+      lastGroup[seq] = group + 1;
+      scores[seq] += points;
+      leads[seq] += lead;
+    }
+  }
+  for (const { clause, seqs } of lists) {
+    if (clause.admits) for (let at = 0; at < seqs.length; at++) isAdmitted[seqs[at]] = 1;
+  }
+  const mostUnread = [...stillToGain.values()].reduce((sum, points) => sum + points, 0);
+  return { seen, scores, leads, isAdmitted, mostUnread };
+}
+
+/** Whether a score at `seq` ranks at or above the item `rival`. Ties go to the newest. */
+export const reaches = (score, seq, rival, { scores }) =>
+  score > scores[rival] || (score === scores[rival] && seq >= rival);
+
+/** The seqs of the `count` best admitted items, best first. */
+export function leaders(tallied, count) {
+  const { seen, scores, isAdmitted } = tallied;
+  let best = [];
+  let last = 0;
+  function trim() {
+    best = best.sort((a, b) => scores[b] - scores[a] || b - a).slice(0, count);
+    last = best[count - 1] ?? 0;
+    return best;
+  }
+  // Lists run from old to new, so backwards the likely leaders come early and few others pass.
+  for (let at = seen.length - 1; at >= 0; at--) {
+    const seq = seen[at];
+    if (!isAdmitted[seq] || !reaches(scores[seq], seq, last, tallied)) continue;
+    if (best.push(seq) >= 2 * count) trim();
+  }
+  return trim();
+}
