@@ -1,7 +1,10 @@
 import { getItems, tagsOf } from "../library/items.js";
 import { IN_LIST } from "../library/sql.js";
+import { MEGABYTE } from "../media/bytes.js";
 import { ARCHIVE_FORMAT, describeItem, isoTime, ITEMS_PER_PAGE, pageName } from "./manifest.js";
 import createZipWriter from "./zipWriter.js";
+
+const FILES_OPENED_AT_ONCE = 16;
 
 function byItem(rows, pick = (row) => row) {
   const groups = new Map();
@@ -41,37 +44,55 @@ async function describeLibrary(db, pageCount, now) {
   };
 }
 
-async function writeLibrary({ db, files, clock }, zip, { onProgress, stopIfCancelled }) {
-  const ids = (await db.all("SELECT id FROM items ORDER BY seq")).map(({ id }) => id);
-  const pageCount = Math.max(1, Math.ceil(ids.length / ITEMS_PER_PAGE));
-  let done = 0;
+/** An item's file, with its bytes if it is small. One that is gone must not cost the user the rest. */
+async function openFile(files, { localPath }) {
+  const reference = localPath && (await files.reference(localPath).catch(() => null));
+  if (!reference) return null;
+  const isSmall = reference.size <= MEGABYTE;
+  return { reference, bytes: isSmall && (await files.read(reference, 0, reference.size)) };
+}
 
-  for (let number = 1; number <= pageCount; number++) {
-    const pageIds = ids.slice((number - 1) * ITEMS_PER_PAGE, number * ITEMS_PER_PAGE);
-    const page = await db.transaction((tx) => readPage(tx, pageIds));
-    const items = [];
-    for (const item of page.items) {
-      stopIfCancelled();
-      onProgress?.({ done: done++, total: ids.length });
-      // A file that is gone, with its item or otherwise, must not cost the user the rest.
-      const reference = item.localPath && (await files.reference(item.localPath).catch(() => null));
-      if (!reference && item.mediaType !== "link") continue;
-      if (reference) await zip.addFile(item.localPath, reference, item.createdAt);
-      items.push(
+/** Adds a page's files to the zip, and returns its items as the JSON has them. */
+async function writeFiles(files, zip, page, beforeEach) {
+  const described = [];
+  for (let start = 0; start < page.items.length; start += FILES_OPENED_AT_ONCE) {
+    const items = page.items.slice(start, start + FILES_OPENED_AT_ONCE);
+    const opened = await Promise.all(items.map((item) => openFile(files, item)));
+    for (const [index, item] of items.entries()) {
+      beforeEach();
+      const file = opened[index];
+      if (file?.bytes) await zip.addBytes(item.localPath, file.bytes, item.createdAt);
+      else if (file) await zip.addFile(item.localPath, file.reference, item.createdAt);
+      else if (item.mediaType !== "link") continue;
+      described.push(
         describeItem(item, {
-          file: reference ? item.localPath : null,
+          file: file && item.localPath,
           tags: page.tags(item.id),
           removedTags: page.removedTags(item.id),
           collections: page.collections(item.id)
         })
       );
     }
+  }
+  return described;
+}
+
+async function writeLibrary({ db, files, clock }, zip, { onProgress, stopIfCancelled }) {
+  const ids = (await db.all("SELECT id FROM items ORDER BY seq")).map(({ id }) => id);
+  const pageCount = Math.max(1, Math.ceil(ids.length / ITEMS_PER_PAGE));
+  let done = 0;
+  function beforeEach() {
+    stopIfCancelled();
+    onProgress?.({ done: done++, total: ids.length });
+  }
+
+  for (let number = 1; number <= pageCount; number++) {
+    const pageIds = ids.slice((number - 1) * ITEMS_PER_PAGE, number * ITEMS_PER_PAGE);
+    const page = await db.transaction((tx) => readPage(tx, pageIds));
+    const items = await writeFiles(files, zip, page, beforeEach);
     const heading = number === 1 && (await describeLibrary(db, pageCount, clock.now()));
-    await zip.addText(
-      pageName(number),
-      JSON.stringify({ ...heading, items }, null, 2),
-      clock.now()
-    );
+    const json = JSON.stringify({ ...heading, items }, null, 2);
+    await zip.addBytes(pageName(number), new TextEncoder().encode(json), clock.now());
   }
   await zip.finish();
   onProgress?.({ done: ids.length, total: ids.length });

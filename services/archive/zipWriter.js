@@ -1,5 +1,5 @@
 import CRC32 from "crc-32";
-import { forEachChunk, joinBytes } from "../media/bytes.js";
+import { forEachChunk, joinBytes, MEGABYTE } from "../media/bytes.js";
 import { FULL_16, FULL_32, pack, SIGNATURES, ZIP64_EXTRA } from "./zipFormat.js";
 
 const VERSION = { plain: 20, zip64: 45 };
@@ -75,10 +75,19 @@ function endRecords({ count, size, offset }) {
  */
 export default function createZipWriter(files, append, offset = 0) {
   const records = [];
+  const unwritten = [];
+  let writtenUpTo = offset;
 
+  async function flush() {
+    await append(joinBytes(unwritten.splice(0)));
+    writtenUpTo = offset;
+  }
+
+  // Gathered, because in a browser a write costs far more than its bytes do.
   async function write(bytes) {
-    await append(bytes);
+    unwritten.push(bytes);
     offset += bytes.length;
+    if (offset - writtenUpTo >= MEGABYTE) await flush();
   }
 
   function writeHeader(name, details) {
@@ -89,8 +98,7 @@ export default function createZipWriter(files, append, offset = 0) {
   }
 
   return {
-    async addText(name, text, time) {
-      const bytes = new TextEncoder().encode(text);
+    async addBytes(name, bytes, time) {
       await writeHeader(name, { time, crc: CRC32.buf(bytes), size: bytes.length });
       await write(bytes);
     },
@@ -108,6 +116,7 @@ export default function createZipWriter(files, append, offset = 0) {
       const end = endRecords({ count: records.length, size: directory.length, offset });
       await write(directory);
       await write(end);
+      await flush();
     }
   };
 }

@@ -108,7 +108,7 @@ export default function createStorage({ db, files, uuid }) {
     /** Removes what earlier launches left. Call it before anything is saved. */
     async sweep() {
       const loose = await db.all("SELECT path FROM looseFiles");
-      await removeLoose(loose.map(({ path }) => path));
+      if (loose.length > 0) await removeLoose(loose.map(({ path }) => path));
       for (const name of await files.list(TEMPORARY_FOLDER)) {
         const path = `${TEMPORARY_FOLDER}/${name}`;
         if (path !== launchFolder) await files.remove(path);

@@ -198,6 +198,16 @@ test("a file that cannot be saved here is reported, and the rest are imported", 
   assert.deepEqual([savedIds.length, refused.map(({ code }) => code)], [2, ["unsupportedFormat"]]);
 });
 
+test("a large file is exported whole, and a missing one does not stop the export", async (t) => {
+  const [from, to] = [await openTestLibrary(t), await openTestLibrary(t)];
+  const large = Buffer.concat([gifOf(8, 8, [{ colour: "red" }])], 3e6);
+  await from.device.files.remove((await from.add(1)).localPath);
+  await from.library.save(incomingOf(large));
+  await to.library.importArchive(new Blob([await exported(from.library)]));
+  const [item, ...others] = await to.all();
+  assert.deepEqual([large.equals(await to.read(item.localPath)), others], [true, []]);
+});
+
 test("a cancelled export leaves no file", async (t) => {
   const { library, storedFiles } = await openFilled(t);
   const controller = new AbortController();
@@ -220,7 +230,7 @@ test("entries past 4 GB are written and found through Zip64", async () => {
   const start = 5e9;
   const parts = [];
   const zip = createZipWriter(null, (bytes) => parts.push(bytes), start);
-  await zip.addText("far.txt", "far away", 0);
+  await zip.addBytes("far.txt", strToU8("far away"), 0);
   await zip.finish();
   const tail = Buffer.concat(parts);
   const read = async (_, offset, length) =>
