@@ -10,6 +10,7 @@ import {
   removeWhatCanGo,
   scratchFile
 } from "./folders.js";
+import pace from "./pace.js";
 
 // The library's files on a phone. A reference is an expo-file-system File. Paths are relative,
 // because iOS moves the app's container when it is updated.
@@ -48,10 +49,6 @@ async function withHandle(file, mode, work) {
   }
 }
 
-// Reads and writes are synchronous. A pause after a large one keeps the interface alive.
-const pauseAfter = (bytes) =>
-  bytes.length >= MEGABYTE && new Promise((resolve) => setTimeout(resolve, 0));
-
 function writeParts(path, produce) {
   const file = newFile(path);
   file.create({ overwrite: true });
@@ -63,7 +60,7 @@ function writeParts(path, produce) {
         checked = handle.offset;
       }
       handle.writeBytes(bytes);
-      await pauseAfter(bytes);
+      await pace();
     })
   );
 }
@@ -116,7 +113,7 @@ export default {
       handle.offset = offset;
       return handle.readBytes(length);
     });
-    await pauseAfter(bytes);
+    await pace();
     return bytes;
   },
 

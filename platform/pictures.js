@@ -5,6 +5,7 @@ import { wholeOf } from "../services/media/geometry.js";
 import { openGif } from "../services/media/gifFrames.js";
 import { flattenToBmp, samplePixels } from "../services/media/rawPictures.js";
 import { consume, scratchFile } from "./folders.js";
+import pace from "./pace.js";
 
 // The manipulator turns pictures upright and writes no metadata, but it cannot show us pixels,
 // choose a frame or paint a background. For those, pixels pass through JavaScript.
@@ -46,7 +47,7 @@ function pictureOfPixels(raw) {
     height: raw.height,
     pixels: async (size) => samplePixels(raw, size),
     async jpeg(view) {
-      const bmp = await flattenToBmp(raw, view.backdrop);
+      const bmp = await flattenToBmp(raw, view.backdrop, pace);
       return consume(scratchFile("bmp").uri, (file) => {
         file.create();
         file.write(bmp);
@@ -82,7 +83,7 @@ async function open({ uri }) {
 
 /** Null for what JavaScript cannot step through, and then the first frame stands in. */
 async function openAnimation(reference, format) {
-  const gif = format === FORMATS.gif && (await openGif(reference));
+  const gif = format === FORMATS.gif && (await openGif(reference, pace));
   if (!gif) return null;
   return {
     frameCount: gif.frameCount,

@@ -61,9 +61,10 @@ export function isSameSite(url, otherUrl) {
   return site === other || site.endsWith(`.${other}`) || other.endsWith(`.${site}`);
 }
 
+export const isLocal = (url) => LOCAL_HOST.test(new URL(url).hostname);
+
 /** A page on the internet must not be able to point the device at its own network. */
-export const mayFollow = (url, fromUrl) =>
-  !LOCAL_HOST.test(new URL(url).hostname) || LOCAL_HOST.test(new URL(fromUrl).hostname);
+export const mayFollow = (url, fromUrl) => !isLocal(url) || isLocal(fromUrl);
 
 /** Equal for two shares of the same page. */
 export function linkKeyOf(link) {

@@ -1,6 +1,5 @@
 import omggif from "omggif";
 import { MEGABYTE } from "./bytes.js";
-import createPace from "./pace.js";
 
 // Past these, JavaScript would need too much of a phone's memory.
 const MAX_BYTES = 50 * MEGABYTE;
@@ -28,9 +27,10 @@ function parse(bytes) {
 /**
  * A GIF's whole frames, or null if it is too large or too odd. A stored frame may hold only what
  * changed, so each is drawn over the ones before. `frame(index)` resolves to
- * `{ rgba, width, height }`, whose pixels last until the next call.
+ * `{ rgba, width, height }`, whose pixels last until the next call. `pace()` is awaited
+ * between frames.
  */
-export async function openGif(file) {
+export async function openGif(file, pace) {
   const gif = file.size <= MAX_BYTES && parse(await file.bytes());
   if (!gif) return null;
   const { reader, frames } = gif;
@@ -60,7 +60,6 @@ export async function openGif(file) {
   async function frame(index) {
     let start = index;
     while (!startsAfresh(start)) start--;
-    const pace = createPace();
     const goesOn = start <= drawn && drawn <= index;
     for (let next = goesOn ? drawn + 1 : start; next <= index; next++) {
       if (next === start) rgba.fill(0);
@@ -68,7 +67,7 @@ export async function openGif(file) {
       if (frames[next].disposal === RESTORE_PREVIOUS) beforeDrawn = rgba.slice();
       reader.decodeAndBlitFrameRGBA(next, rgba);
       drawn = next;
-      await pace();
+      await pace?.();
     }
     return { rgba, width, height };
   }

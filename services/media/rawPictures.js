@@ -1,8 +1,8 @@
 import { viewOf } from "./bytes.js";
-import createPace from "./pace.js";
 import { greyLevelOf } from "./pixels.js";
 
 // Work on `{ rgba, width, height }`, for phones, which have no canvas.
+// `pace()` is awaited now and then, to let the interface run.
 
 const BMP_HEADER_BYTES = 54;
 
@@ -20,7 +20,7 @@ export function samplePixels({ rgba, width, height }, size) {
 }
 
 /** The picture over its backdrop as a 24-bit BMP, which needs no compression and no checksum. */
-export async function flattenToBmp({ rgba, width, height }, backdrop) {
+export async function flattenToBmp({ rgba, width, height }, backdrop, pace) {
   const rowBytes = Math.ceil((width * 3) / 4) * 4;
   const bmp = new Uint8Array(BMP_HEADER_BYTES + rowBytes * height);
   const header = viewOf(bmp);
@@ -34,7 +34,6 @@ export async function flattenToBmp({ rgba, width, height }, backdrop) {
   header.setUint16(28, 24, true);
 
   const behind = greyLevelOf(backdrop);
-  const pace = createPace();
   for (let y = 0, from = 0; y < height; y++) {
     let to = BMP_HEADER_BYTES + (height - 1 - y) * rowBytes;
     for (let x = 0; x < width; x++, from += 4) {
@@ -44,7 +43,7 @@ export async function flattenToBmp({ rgba, width, height }, backdrop) {
       bmp[to++] = rgba[from + 1] * alpha + showing;
       bmp[to++] = rgba[from] * alpha + showing;
     }
-    await pace();
+    await pace?.();
   }
   return bmp;
 }

@@ -152,10 +152,10 @@ test("a copy for sending is in the cache, and goes with its item and cached pict
   expect(Image.clearDiskCache).toHaveBeenCalled();
 });
 
-test("a link's page is kept out of the system's HTTP cache", async () => {
+test("a link's page is fetched over HTTPS, and kept out of the system's cache", async () => {
   const fetch = jest.spyOn(globalThis, "fetch").mockRejectedValue(new TypeError("No network"));
   device.network.isOnline.mockResolvedValueOnce(true);
-  await library.save({ text: "https://memes.example/1" });
+  await library.save({ text: "http://memes.example/1" });
   expect(fetch.mock.calls).toMatchObject([
     ["https://memes.example/1", { credentials: "omit", headers: { "Cache-Control": "no-store" } }]
   ]);
