@@ -3,9 +3,12 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
-import { removeIfPresent } from "./folders";
+import { removeIfPresent, removeWhatCanGo } from "./folders";
 
 const inbox = () => new Directory(Paths.cache, "incoming");
+
+// Android can rebuild the root view, and so listen anew, while shares still wait in the inbox.
+let isInboxInUse = false;
 
 // The module names its copies after the originals, so the next "image.jpg" would overwrite this one.
 function takeCopy(copy, name) {
@@ -15,9 +18,12 @@ function takeCopy(copy, name) {
   return { file: target.uri, name, isTemporary: true };
 }
 
-function fromIosFile({ path, fileName, thumbnail }) {
-  if (thumbnail) removeIfPresent(new File(thumbnail));
-  return takeCopy(new File(path), fileName);
+const fromIosFile = ({ path, fileName }) => takeCopy(new File(path), fileName);
+
+/** The iOS extension's second copies of pictures given as data, and its shares that never arrived. */
+function removeExtensionLeftovers() {
+  const entries = Object.values(Paths.appleSharedContainers).flatMap((folder) => folder.list());
+  removeWhatCanGo(entries.filter((entry) => entry instanceof File && !entry.name.startsWith(".")));
 }
 
 // `filePath` can be the user's own file, or one copy that several files of the same name overwrote.
@@ -36,6 +42,7 @@ function readIncomings(value) {
     const { text, meta } = parseShareIntent(value, {});
     return [{ text: text ?? "", title: meta?.title }];
   }
+  if (!files.length) throw new Error("None of the shared files could be copied");
   return Platform.OS === "ios"
     ? files.map(fromIosFile)
     : files.filter((file) => file.contentUri).map(fromAndroidFile);
@@ -43,24 +50,35 @@ function readIncomings(value) {
 
 /**
  * Reports each share from the system's share sheet. It listens to the module itself, because the
- * package's hook drops the content address and the video thumbnail's path.
+ * package's hook drops the content address. On Android a share waits in the module until it is
+ * asked for: see plugins/withAndroidShareFixes.cjs.
  */
 export default function listenForShares({ onShare, onError }) {
   const key = getShareExtensionKey();
-  removeIfPresent(inbox());
+  if (!isInboxInUse) removeIfPresent(inbox());
+  isInboxInUse = true;
 
   function receive({ value }) {
-    ShareIntentModule.clearShareIntent(key);
     try {
       onShare({ incomings: readIncomings(value), isFromAnotherApp: true });
     } catch (error) {
       onError(error);
     }
+    // Android's module has cleared this share itself, and may already hold the next.
+    if (Platform.OS !== "ios") return;
+    ShareIntentModule.clearShareIntent(key);
+    removeExtensionLeftovers();
+  }
+
+  // The module keeps a share that it failed to read, and would fail again at every foreground.
+  function giveUp(error) {
+    ShareIntentModule.clearShareIntent(key);
+    onError(error);
   }
 
   function ask(url) {
-    if (Platform.OS === "android") ShareIntentModule.getShareIntent("").catch(onError);
-    else if (url?.includes(`dataUrl=${key}`)) ShareIntentModule.getShareIntent(url).catch(onError);
+    if (Platform.OS === "android") ShareIntentModule.getShareIntent("").catch(giveUp);
+    else if (url?.includes(`dataUrl=${key}`)) ShareIntentModule.getShareIntent(url).catch(giveUp);
   }
 
   const subscriptions = [

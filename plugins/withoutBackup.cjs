@@ -3,21 +3,26 @@ const { mkdir, writeFile } = require("node:fs/promises");
 const { join } = require("node:path");
 const {
   AndroidConfig,
-  CodeGenerator,
   withAndroidManifest,
   withAppDelegate,
   withDangerousMod
 } = require("expo/config-plugins");
 const { libraryFolder } = require("../constants/storage.json");
+const { insertAbove } = require("./editSource.cjs");
 
-// Excluding a folder excludes all that is ever put in it.
+// Excluding a folder excludes all that is ever put in it. Shares pass through the app group's.
 const EXCLUDE_FROM_ICLOUD = `    var libraryFolder = FileManager.default
       .urls(for: .documentDirectory, in: .userDomainMask)[0]
       .appendingPathComponent("${libraryFolder}", isDirectory: true)
     try? FileManager.default.createDirectory(at: libraryFolder, withIntermediateDirectories: true)
     var libraryValues = URLResourceValues()
     libraryValues.isExcludedFromBackup = true
-    try? libraryFolder.setResourceValues(libraryValues)`;
+    try? libraryFolder.setResourceValues(libraryValues)
+    if let groupName = Bundle.main.object(forInfoDictionaryKey: "AppGroupIdentifier") as? String,
+      var groupFolder = FileManager.default.containerURL(forSecurityApplicationGroupIdentifier: groupName)
+    {
+      try? groupFolder.setResourceValues(libraryValues)
+    }`;
 
 const RULES_NAME = "no_backup_rules";
 const EXCLUSIONS = ["root", "file", "database", "sharedpref", "external"]
@@ -39,14 +44,9 @@ ${EXCLUSIONS}
 const withoutICloud = (config) =>
   withAppDelegate(config, (mod) => {
     // This throws if Expo's template changes, which is better than a library in iCloud.
-    mod.modResults.contents = CodeGenerator.mergeContents({
-      src: mod.modResults.contents,
-      newSrc: EXCLUDE_FROM_ICLOUD,
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      tag: "without-backup",
-      comment: "//"
-    }).contents;
+    const anchor = /let delegate = ReactNativeDelegate\(\)/;
+    const edit = insertAbove(anchor, "without-backup", EXCLUDE_FROM_ICLOUD);
+    mod.modResults.contents = edit(mod.modResults.contents);
     return mod;
   });
 
