@@ -28,7 +28,7 @@ function withoutStrayMarks({ words }) {
 function isLegible({ reading: { text, confidence }, engine }) {
   const size = countLetters(text) + countOf(WIDE_LETTERS, text) + 0.7 * countOf(/\p{N}/gu, text);
   const floor = MIN_CONFIDENCE[engine];
-  const needed = floor + ((0.97 - floor) * Math.max(0, 7 - size)) / 5;
+  const needed = floor + ((0.97 - floor) * Math.max(0, 6 - size)) / 4;
   return size >= 2 && confidence >= needed;
 }
 
@@ -42,11 +42,12 @@ function isGarbled({ reading: { words, confidence }, engine }) {
 /** An address or a name in small print or on the rim. As the caption itself, it stays. */
 function isWatermark({ reading: { text, words }, box, frame }, tallest) {
   if (words.length > 4) return false;
-  if (/^made with$/i.test(text) && box.height < 0.7 * tallest) return true;
   const isSmall = box.height < 0.06 * Math.max(frame.width, frame.height);
   if (MEME_TOOL.test(text)) return isSmall;
+  const isOnRim = Math.min(box.y, frame.height - box.y) < 0.08 * frame.height;
+  // The start of "made with …", which is often found apart from the name.
+  if (/^(made|with|made with)$/.test(text)) return isOnRim && box.height < 0.7 * tallest;
   const isAddress =
     words.some((word) => SITE.test(word.text)) || (words.length === 1 && HANDLE.test(text));
-  const isOnRim = Math.min(box.y, frame.height - box.y) < 0.08 * frame.height;
   return isAddress && isSmall && (isOnRim || box.height < 0.7 * tallest);
 }

@@ -73,7 +73,7 @@ async function isVietnamese(lines, reader) {
     if (reading.fit >= 0.75) words.push(...reading.words);
   }
   const telling = words.filter(
-    ({ text, confidence }) => confidence > 0.9 && VIETNAMESE_ONLY_LETTER.test(text)
+    ({ text, confidence }) => confidence > 0.85 && VIETNAMESE_ONLY_LETTER.test(text)
   );
   return telling.length > 0.15 * words.length;
 }
@@ -142,6 +142,7 @@ async function confirmedScript(line, results, reader, showsGreek) {
   const needed =
     (hasLead ? CONVINCING_WITH_LEAD : CONVINCING) + Math.max(0, 6 - whole.letters) * 0.04;
   if (whole.letters < 2 || whole.fit < needed) return null;
-  const outdoesPaddle = wasPassedOver(line, whole) || whole.fit > line.reading.confidence + 0.05;
+  const toBeat = Math.max(line.reading.confidence + 0.05, best.script.resemblesLatin ? 0.92 : 0);
+  const outdoesPaddle = wasPassedOver(line, whole) || whole.fit > toBeat;
   return isFavoured(best) || outdoesPaddle ? best.script : null;
 }

@@ -66,6 +66,12 @@ describe("the text reader with every model", { skip }, () => {
     );
   });
 
+  it("tells Cyrillic capitals from their Latin twins", async () => {
+    for (const text of ["ТАК ВОТ ОНО КАК", "TAKE ME BACK"]) {
+      assert.equal((await read(drawFrame([{ text }]))).text, text);
+    }
+  });
+
   it("reads sloping and sideways lines", async () => {
     for (const turn of [-15, 90, 270]) {
       assert.equal(
