@@ -4,7 +4,7 @@ import { attempt } from "./notice";
 import { readAgain } from "./queries";
 import { sendItem } from "./sending";
 
-const initialState = { query: "", isSearching: false, filter: {} };
+const initialState = { query: "", isComposing: false, isSearching: false, filter: {} };
 
 /** What Library is showing. It stays out of the address, which a browser would send to the server. */
 const browsing = createSlice({
@@ -14,10 +14,15 @@ const browsing = createSlice({
     beginSearch(state) {
       state.isSearching = true;
     },
-    setQuery(state, { payload }) {
-      state.query = payload;
+    setQuery: {
+      prepare: (query, { isComposing = false } = {}) => ({ payload: { query, isComposing } }),
+      reducer: (state, { payload }) => ({ ...state, ...payload })
     },
-    searchEverythingFor: (_, { payload }) => ({ query: payload, isSearching: true, filter: {} }),
+    searchEverythingFor: (_, { payload }) => ({
+      ...initialState,
+      query: payload,
+      isSearching: true
+    }),
     endSearch: ({ filter }) => ({ ...initialState, filter }),
     setFilter(state, { payload }) {
       state.filter = payload;

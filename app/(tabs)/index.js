@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import LoadFailure from "../../components/common/LoadFailure";
@@ -17,11 +16,11 @@ import { useCountsQuery } from "../../store/queries";
 export default function Library() {
   const { t } = useTranslation();
   const { data: counts, error, refetch } = useCountsQuery({});
-  const [isComposing, setIsComposing] = useState(false);
+
   const hasItems = counts?.total > 0;
   return (
     <Screen isTab>
-      <LibraryBand offersImport={hasItems} onComposingChange={setIsComposing} />
+      <LibraryBand offersImport={hasItems} />
       {hasItems && <FilterChips />}
       <View style={styles.banners}>
         <TaskStatus name="import" label={t("save.saving")} />
@@ -29,7 +28,7 @@ export default function Library() {
       </View>
       <View style={styles.content}>
         {error && !counts && <LoadFailure refusal={error} onRetry={refetch} />}
-        {counts && (hasItems ? <LibraryContent isComposing={isComposing} /> : <EmptyLibrary />)}
+        {counts && (hasItems ? <LibraryContent /> : <EmptyLibrary />)}
       </View>
       <SelectionBar />
       <PhotoAccessQuestion />

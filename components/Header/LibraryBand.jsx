@@ -16,7 +16,7 @@ import SearchField from "../library/SearchField";
 import SearchHints from "../library/SearchHints";
 
 /** While searching, hints take the wordmark's room, so the grid below never jumps. */
-export default function LibraryBand({ offersImport, onComposingChange }) {
+export default function LibraryBand({ offersImport }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -64,7 +64,7 @@ export default function LibraryBand({ offersImport, onComposingChange }) {
             onPress={stopSearching}
           />
         )}
-        <SearchField onComposingChange={onComposingChange} />
+        <SearchField />
         {isSearching && (importButton || <View style={styles.gutter} />)}
       </View>
       {isSearching && <SearchHints />}

@@ -11,10 +11,10 @@ import ResultGrid from "./ResultGrid";
 import useResults from "./useResults";
 
 /** Results while there is a query, otherwise the newest items. */
-export default function LibraryContent({ isComposing }) {
+export default function LibraryContent() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { query, filter, isSearching } = useSelector((state) => state.browsing);
+  const { query, filter, isComposing, isSearching } = useSelector((state) => state.browsing);
   const { data: counts } = useCountsQuery(filter);
   const { results, error, refetch } = useResults({ query, filter, isComposing });
   // Held during a search too, so that clearing the field shows the grid at once.

@@ -11,7 +11,7 @@ import IconButton from "../common/IconButton";
 import Input from "../common/Input";
 import themed from "../common/themed";
 
-export default function SearchField({ onComposingChange }) {
+export default function SearchField() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -20,20 +20,28 @@ export default function SearchField({ onComposingChange }) {
   const isSearching = useSelector((state) => state.browsing.isSearching);
   // What has been typed since the query last changed.
   const [draft, setDraft] = useState(null);
+  const [isComposing, setIsComposing] = useState(false);
   const text = draft ?? query;
 
   if (!isSearching && draft !== null) setDraft(null);
 
-  useEffect(() => listenForComposition(field.current, onComposingChange), [onComposingChange]);
+  useEffect(
+    () =>
+      listenForComposition(field.current, (composing, typed) => {
+        setIsComposing(composing);
+        setDraft(typed);
+      }),
+    []
+  );
 
   useEffect(() => {
     if (draft === null) return undefined;
     const timer = setTimeout(() => {
-      dispatch(setQuery(draft));
+      dispatch(setQuery(draft, { isComposing }));
       setDraft((latest) => (latest === draft ? null : latest));
     }, SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [draft, dispatch]);
+  }, [draft, isComposing, dispatch]);
 
   function type(typed) {
     if (!isSearching) dispatch(beginSearch());
