@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -13,7 +14,8 @@ import Label from "../common/Label";
 export default function SearchHints() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const query = useSelector((state) => state.browsing.query);
+  // Deferred, so that results are looked up and drawn first.
+  const query = useDeferredValue(useSelector((state) => state.browsing.query));
   const isEmpty = query.trim() === "";
   const { data: recent = [] } = useRecentSearchesQuery();
   const { data: suggestions = [] } = useSuggestionsQuery(query);

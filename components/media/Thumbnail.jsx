@@ -1,7 +1,6 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import StillPicture from "../../platform/StillPicture";
 import useFileUri from "../../store/useFileUri";
-
 import themed from "../common/themed";
 
 /** A square picture from the library; without one, its children. */
@@ -10,18 +9,7 @@ export default function Thumbnail({ path, size, radius, fit = "cover", children 
   const uri = useFileUri(path);
   return (
     <View style={[styles.frame, { width: size, height: size, borderRadius: radius }]}>
-      {path
-        ? // A disk cache would keep a copy after the item is deleted.
-          uri && (
-            <Image
-              source={uri}
-              accessibilityLabel=""
-              contentFit={fit}
-              cachePolicy="memory"
-              style={StyleSheet.absoluteFill}
-            />
-          )
-        : children}
+      {path ? uri && <StillPicture uri={uri} fit={fit} /> : children}
     </View>
   );
 }

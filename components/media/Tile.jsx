@@ -42,7 +42,6 @@ function Tile({ item, size, testID = "item-tile" }) {
       >
         <Thumbnail
           path={item.thumbPath}
-
           size={size}
           radius={RADIUS.tile}
           fit={isBanner ? "contain" : "cover"}
