@@ -1,77 +1,53 @@
 import { readVocabulary } from "../../vocabulary/readVocabulary.js";
-import { decodeFrames, squash } from "./frames.js";
-import { promptOf } from "./ideas/prompts.js";
-import { readVectorFile } from "./ideas/vectorFile.js";
-import { CHECKPOINTS } from "./siglip/checkpoints.js";
-import { openPictureEncoder } from "./siglip/pictureEncoder.js";
+import { createChooser } from "./choice/createChooser.js";
+import { createMentionFinder } from "./choice/mentions.js";
+import { nameTags } from "./choice/nameTags.js";
+import { createSight } from "./createSight.js";
+import { decodeFrames } from "./frames.js";
+import { linkIdeas } from "./ideas/linkIdeas.js";
 import { createTextReader } from "./text/createTextReader.js";
 import { detectLanguage } from "./text/detectLanguage.js";
-import { dot, mean } from "./vectors.js";
+import { viewsOf } from "./views.js";
 
-const FLOOR = 2.5;
-
-function chooseIdeas(ideas, picture) {
-  const cosines = ideas.map(({ vector }) => dot(vector, picture));
-  const average = cosines.reduce((sum, value) => sum + value) / cosines.length;
-  const spread = Math.hypot(...cosines.map((value) => value - average)) / cosines.length ** 0.5;
-  const taken = new Set();
-  return ideas
-    .map((idea, index) => ({ idea, score: (cosines[index] - average) / spread }))
-    .filter(({ idea, score }) => score > FLOOR - (idea.facet === "who" ? -1 : 1))
-    .filter(({ idea }) => !idea.flags.includes("careful"))
-    .sort((a, b) => b.score - a.score)
-    .filter(({ idea }) => {
-      const group = idea.rivals ?? (idea.facet === "who" ? "who" : idea.label);
-      return !taken.has(group) && taken.add(group);
-    })
-    .map(({ idea, score }) => ({ idea, confidence: 1 / (1 + Math.exp(FLOOR - score)) }));
-}
-
-/** Everything that runs in the tagger's worker thread. */
+/** Everything that runs in the tagger's worker thread. Calls must come one at a time. */
 export function createPipeline({ modelsDir, threads }) {
-  const vocabulary = readVocabulary();
-  const tiers = {};
+  const ideas = linkIdeas(readVocabulary());
+  const findMentions = createMentionFinder(ideas);
+  const sight = createSight({ modelsDir, threads });
+  const choosers = {};
   let reader;
 
-  async function loadTier(checkpoint) {
-    const { vectorOf } = readVectorFile(checkpoint);
-    const ideas = vocabulary
-      .map((idea) => ({ ...idea, vector: vectorOf(promptOf(idea)) }))
-      .filter(({ vector }) => vector);
-    return { ideas, encoder: await openPictureEncoder({ modelsDir, checkpoint, threads }) };
+  async function openTextReader() {
+    const opened = await createTextReader({ modelsDir, threads });
+    await reader?.close();
+    reader = opened;
+    return reader.unreadableScripts;
   }
-  const tierOf = (tier) => (tiers[tier] ??= loadTier(CHECKPOINTS.standard));
 
-  return {
-    async openTextReader() {
-      await reader?.close();
-      reader = await createTextReader({ modelsDir, threads });
-      return reader.unreadableScripts;
-    },
-    openTier: async (tier) => void (await tierOf(tier)),
-    async tag({ frames: jpegs, linkTitle, tier, maxTags, fallbackLanguage = "en" }, signal) {
-      const frames = await decodeFrames(jpegs);
-      const { ideas, encoder } = await tierOf(tier);
-      const reading = await reader.read(frames, { languageHint: fallbackLanguage, signal });
-      const language =
-        reading.language ?? detectLanguage(linkTitle ?? "", fallbackLanguage) ?? fallbackLanguage;
-      const views = [];
-      for (const frame of frames)
-        views.push(await encoder.encode(await squash(frame, encoder.side)));
-      const chosen = views.length > 0 ? chooseIdeas(ideas, mean(views)) : [];
-      return {
-        language,
-        extractedText: reading.text,
-        modelTier: tier,
-        truncated: chosen.length > maxTags,
-        tags: chosen.slice(0, maxTags).map(({ idea, confidence }) => ({
-          label: idea.words[language]?.[0] ?? idea.label,
-          language,
-          labelEn: idea.label,
-          confidence
-        }))
-      };
-    },
-    close: () => reader?.close()
-  };
+  async function openTier(tier) {
+    await sight.open(tier);
+    choosers[tier] ??= createChooser(ideas, tier);
+  }
+
+  async function tag({ frames: jpegs, linkTitle, tier, maxTags, fallbackLanguage = "en" }, signal) {
+    // After a crash the worker starts again with nothing loaded.
+    if (!reader) await openTextReader();
+    await openTier(tier);
+
+    const frames = await decodeFrames(jpegs);
+    const reading = await reader.read(frames, { languageHint: fallbackLanguage, signal });
+    const titleLanguage = linkTitle ? detectLanguage(linkTitle, fallbackLanguage) : null;
+    const language = titleLanguage ?? reading.language ?? fallbackLanguage;
+    const chosen = choosers[tier]({
+      vectors: await sight.look(viewsOf(frames, reading.boxes), tier, signal),
+      hasText: reading.text !== "",
+      caption: findMentions(reading.text, reading.language ?? language),
+      title: findMentions(linkTitle ?? "", language)
+    });
+    const extractedText = reading.text;
+    return { language, extractedText, modelTier: tier, ...nameTags(chosen, language, maxTags) };
+  }
+
+  const close = () => Promise.all([reader?.close(), sight.close()]);
+  return { openTextReader, openTier, tag, close };
 }

@@ -5,6 +5,9 @@ const BLUR_REACH = 0.5;
 const FLAT_RANGE = 24;
 const FLAT_SHARE = 0.97;
 
+// In a picture with no text, the detector often takes the main figure for one huge letter.
+const isLine = (box, frame) => box.height < 0.2 * frame.height || box.width > 3 * box.height;
+
 function maskOf({ width, height }, boxes) {
   const mask = new Uint8Array(width * height);
   for (const box of boxes) {
@@ -52,7 +55,8 @@ function smoothRow(data, mask, { width }, y, reach) {
 }
 
 /** A copy of the frame with each box filled from the colours above and below it. */
-export function paintOut(frame, boxes) {
+export function paintOut(frame, textBoxes) {
+  const boxes = textBoxes.filter((box) => isLine(box, frame));
   if (boxes.length === 0) return frame;
   const data = Buffer.from(frame.data);
   const mask = maskOf(frame, boxes);

@@ -1,18 +1,25 @@
 import { Worker } from "node:worker_threads";
 
-/** In a worker: answers calls to `methods[name](argument, signal)`. */
+/** In a worker: answers calls to `methods[name](argument, signal)`, one at a time, in order. */
 export function answerCalls(port, methods) {
-  const running = new Map();
-  port.on("message", async ({ id, method, argument }) => {
-    if (!method) return running.get(id)?.abort();
-    running.set(id, new AbortController());
+  const unanswered = new Map();
+  let last = Promise.resolve();
+
+  async function answer({ id, method, argument }) {
+    const { signal } = unanswered.get(id);
     try {
-      port.postMessage({ id, result: await methods[method](argument, running.get(id).signal) });
+      signal.throwIfAborted();
+      port.postMessage({ id, result: await methods[method](argument, signal) });
     } catch ({ message, code, name, stack }) {
       port.postMessage({ id, failure: { message, code, name, stack } });
-    } finally {
-      running.delete(id);
     }
+    unanswered.delete(id);
+  }
+
+  port.on("message", (call) => {
+    if (!call.method) return unanswered.get(call.id)?.abort();
+    unanswered.set(call.id, new AbortController());
+    last = last.then(() => answer(call));
   });
 }
 
