@@ -1,7 +1,8 @@
 import { countLetters, countOf, readingOf } from "./reading.js";
+import { hasUnreadGap } from "./scriptClues.js";
 
 // Tesseract is less sure of a right reading than PP-OCR is of a wrong one.
-const MIN_CONFIDENCE = { paddle: 0.8, english: 0.7, otherScript: 0.55 };
+const MIN_CONFIDENCE = { paddle: 0.74, english: 0.7, otherScript: 0.55 };
 const WIDE_LETTERS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/gu;
 const SITE =
   /^\W*(https?:|www\.)|[\p{L}\d]{2}\.(com|net|org|ru|pl|de|es|br|ro|co|io|me|tv|app|cc)\W*($|\/)/iu;
@@ -12,7 +13,7 @@ const MEME_TOOL =
 /** One frame's lines, without scenery read as text, stray marks and watermarks. */
 export function dropNoise(lines) {
   const legible = lines
-    .map((line) => ({ ...line, reading: withoutStrayMarks(line.reading) }))
+    .map((line) => ({ ...line, reading: { ...line.reading, ...withoutStrayMarks(line.reading) } }))
     .filter((line) => isLegible(line) && !isGarbled(line));
   const tallest = Math.max(...legible.map(({ box }) => box.height));
   return legible.filter((line) => !isWatermark(line, tallest));
@@ -32,9 +33,11 @@ function isLegible({ reading: { text, confidence }, engine }) {
   return size >= 2 && confidence >= needed;
 }
 
-/** Another script read as Latin comes out with capitals and digits inside its words. */
-function isGarbled({ reading: { words, confidence }, engine }) {
-  if (engine === "otherScript" || confidence > 0.85) return false;
+/** Another script read as Latin comes out in patches, or with capitals and digits inside its words. */
+function isGarbled(line) {
+  const { words, confidence } = line.reading;
+  if (line.engine === "otherScript" || confidence > 0.85) return false;
+  if (hasUnreadGap(line)) return true;
   const odd = words.filter(({ text }) => /\p{Ll}\p{Lu}|\p{L}[\d/®]\p{L}/u.test(text));
   return odd.length >= 0.25 * words.length;
 }

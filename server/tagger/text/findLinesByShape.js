@@ -1,7 +1,8 @@
 import { edgeContrast, extentOf, findBlobs, heightOf, overlap, widthOf } from "./blobs.js";
-import { boxAround, darkness, lightness, toPlane } from "./pixels.js";
+import { darkness, lightness, resize, toPlane } from "./pixels.js";
 
 const LEVELS = [90, 135, 180, 225];
+const MAX_PIXELS = 1024 * 1024;
 const MIN_LETTER_HEIGHT = 6;
 const MIN_CONTRAST = 45;
 const MAX_LETTERS = 4000;
@@ -12,8 +13,13 @@ const MIN_SCORE = 120;
  * Returns their boxes, the most text-like first. Some are scenery, which reading then rejects.
  */
 export function findLinesByShape(frame) {
+  const shrink = Math.max(1, Math.sqrt((frame.width * frame.height) / MAX_PIXELS));
+  const picture =
+    shrink > 1
+      ? resize(frame, Math.ceil(frame.width / shrink), Math.ceil(frame.height / shrink))
+      : frame;
   const rows = [lightness, darkness].flatMap((valueOf) => {
-    const plane = toPlane(frame, valueOf);
+    const plane = toPlane(picture, valueOf);
     return LEVELS.flatMap((level) => joinIntoRows(lettersAt(plane, level)).map(describe));
   });
   const chosen = [];
@@ -26,7 +32,7 @@ export function findLinesByShape(frame) {
       rival.right = Math.max(rival.right, row.right);
     }
   }
-  return joinNeighbours(chosen).map(boxOf);
+  return joinNeighbours(chosen).map((row) => boxOf(row, shrink));
 }
 
 const byScore = (a, b) => b.score - a.score;
@@ -95,8 +101,12 @@ function joinNeighbours(rows) {
 }
 
 /** With room for accents, and for the marks at either end that are too small to be letters. */
-function boxOf(row) {
-  const height = heightOf(row);
-  const box = boxAround({ left: row.left, top: row.top, width: widthOf(row), height });
-  return { ...box, width: box.width + height, height: height * 1.35 };
+function boxOf(row, scale) {
+  return {
+    x: ((row.left + row.right) / 2) * scale,
+    y: ((row.top + row.bottom) / 2) * scale,
+    width: (widthOf(row) + heightOf(row)) * scale,
+    height: 1.35 * heightOf(row) * scale,
+    angle: 0
+  };
 }

@@ -37,7 +37,13 @@ export function cutOut(frame, box, width, height) {
 }
 
 export function resize(frame, width, height) {
-  const whole = boxAround({ left: 0, top: 0, width: frame.width, height: frame.height });
+  const whole = {
+    x: frame.width / 2,
+    y: frame.height / 2,
+    width: frame.width,
+    height: frame.height,
+    angle: 0
+  };
   return cutOut(frame, whole, width, height);
 }
 
@@ -56,10 +62,6 @@ export const darkness = (red, green, blue) => 255 - lightness(red, green, blue);
 export const clamp = (value, least, most) => (value < least ? least : value > most ? most : value);
 
 export const aspectOf = ({ width, height }) => width / height;
-
-export function boxAround({ left, top, width, height }) {
-  return { x: left + width / 2, y: top + height / 2, width, height, angle: 0 };
-}
 
 /** The upright rectangle that holds a box, in whole pixels inside the frame. */
 export function boundsOf(box, frame) {

@@ -1,5 +1,5 @@
 import { aspectOf } from "./pixels.js";
-import { bestOf, countLetters } from "./reading.js";
+import { bestOf, countLetters, readingOf } from "./reading.js";
 
 const MIN_LINE_HEIGHT = 7;
 const UPRIGHT_ASPECT = 1.8;
@@ -36,7 +36,7 @@ export async function readWithPaddle(frames, { detector, recogniser, budget }) {
     ) {
       const glance = await read(line, { ...line.box, width: GLANCE_LENGTH * line.box.height });
       if (glance && isBlank(glance)) {
-        lines.push({ ...glance, box: line.box });
+        lines.push({ ...glance, box: line.box, reading: { ...readingOf([]), longestGap: 1 } });
         continue;
       }
     }
@@ -48,7 +48,8 @@ export async function readWithPaddle(frames, { detector, recogniser, budget }) {
 }
 
 const thicknessOf = (box) => Math.min(box.width, box.height);
-const isBlank = ({ reading }) => countLetters(reading.text) === 0;
+// Text that PP-OCR knows gives it a letter or more for each line height.
+const isBlank = ({ reading, box }) => countLetters(reading.text) < 0.3 * aspectOf(box);
 const merit = ({ reading }) => reading.confidence ** 4 * countLetters(reading.text);
 
 /** A tall box is a column of Chinese or Japanese, or a line on its side. */

@@ -28,6 +28,14 @@ export function itReadsLatinText(readerOf) {
     assert.deepEqual(await linesOf(frame), ["MAYBE LATER"]);
   });
 
+  it("reads the largest frame that the server accepts", async () => {
+    const frame = drawFrame([{ text: "BIG NEWS", y: 0.8, size: 120 }], {
+      width: 2048,
+      height: 2048
+    });
+    assert.deepEqual(await linesOf(frame), ["BIG NEWS"]);
+  });
+
   it("reads side-by-side captions one at a time", async () => {
     const frame = drawFrame([
       { text: "What they", x: 0.25, y: 0.2 },
