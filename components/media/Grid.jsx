@@ -1,7 +1,7 @@
 import { useWindowDimensions, VirtualizedList } from "react-native";
 import { COLUMNS } from "./useTileSize";
 
-const SCREENS_KEPT = 5;
+const SCREENS_KEPT = 7;
 
 /** Rows of one height, known only by their number, so the list costs the same at any length. */
 export default function Grid({ count, rowHeight, renderRow, ...props }) {
