@@ -9,28 +9,29 @@ import { addKinds, addMentions, addNames } from "./vocabularySenses.js";
 
 // Further down the list of English words, common misspellings turn up.
 const SURELY_SPELT_WORDS = 22_000;
+// Past these, "en" and "des" are in the list only as other languages' filler.
+const EVERYDAY_WORDS = 2500;
 const THING_FACETS = ["subject", "object"];
-const STRONGEST_SIBLING = 0.5;
+
+/** A dog is near a cat in any model, but whoever types "cat" does not want it. */
+function areAlternatives(idea, other) {
+  if (idea.rivals && idea.rivals === other.rivals) return true;
+  return THING_FACETS.includes(idea.facet) && idea.facet === other.facet;
+}
 
 function addRelated(entries, ideas) {
+  const fillers = new Set(Object.values(FILLERS).flat());
   const byLabel = new Map(ideas.map((idea) => [idea.label, idea]));
+  const bySynonym = new Map(ideas.flatMap((idea) => idea.synonyms.map((word) => [word, idea])));
   for (const [rank, { word, targets }] of readTable("related").entries()) {
+    if (rank > EVERYDAY_WORDS && fillers.has(word)) continue;
     if (rank < SURELY_SPELT_WORDS) entries.add(word, { kind: "common", language: "en" });
-    const own = byLabel.get(word) ?? byLabel.get(word.replace(/s$/, ""));
+    const own = byLabel.get(word) ?? byLabel.get(word.replace(/s$/, "")) ?? bySynonym.get(word);
     for (const { target, strength } of targets) {
       const idea = byLabel.get(target);
       if (!idea) continue;
-      // A dog is near a cat in any model, but whoever types "cat" does not want it.
-      const isSibling =
-        own &&
-        ((own.rivals && own.rivals === idea.rivals) ||
-          (THING_FACETS.includes(own.facet) && own.facet === idea.facet));
-      entries.add(word, {
-        kind: "related",
-        language: "en",
-        target: targetOf(target),
-        strength: isSibling ? Math.min(strength, STRONGEST_SIBLING) : strength
-      });
+      const kind = own && areAlternatives(own, idea) ? "alternative" : "related";
+      entries.add(word, { kind, language: "en", target: targetOf(target), strength });
     }
   }
 }
@@ -53,7 +54,7 @@ export function buildLexicon(ideas) {
   addKinds(entries, ideas);
   addMentions(entries, ideas);
   addRelated(entries, ideas);
-  addEmoji(entries);
+  addEmoji(entries, ideas);
   addGuesses(entries, readTable("translations"));
   for (const language of LANGUAGES.slice(1)) addGuesses(entries, alignedWords(ideas, language));
   return packLexicon(entries.sorted());

@@ -16,10 +16,11 @@ const SAYS_NOTHING = [
   "hands"
 ];
 
-/** Emoji by their Unicode names and first keywords, beyond those that the vocabulary lists. */
-export function addEmoji(entries) {
+/** Emoji by their Unicode names and first keywords, unless the vocabulary lists them. */
+export function addEmoji(entries, ideas) {
+  const listed = new Set(ideas.flatMap((idea) => idea.emoji.map(targetOf)));
   for (const [emoji, [name, ...keywords]] of Object.entries(KEYWORDS_BY_EMOJI)) {
-    if (splitWords(emoji).length !== 1) continue;
+    if (splitWords(emoji).length !== 1 || listed.has(targetOf(emoji))) continue;
     const plainName = name.replace(/^(flag|person|face_with)_|_face$/g, "");
     const telling = keywords.filter((word) => !SAYS_NOTHING.includes(word) && word.length > 2);
     [plainName, ...telling.slice(0, KEYWORDS_USED)].forEach((word, at) => {

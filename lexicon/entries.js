@@ -3,7 +3,8 @@ import { serbianInLatin } from "../services/search/text/otherSpellings.js";
 import { phraseOf, splitWords } from "../services/search/text/splitWords.js";
 
 const LATIN = /^[\p{sc=Latin} ]+$/u;
-const KINDS_BY_PRECEDENCE = "filler label synonym narrower broader guess related common".split(" ");
+const KINDS_BY_PRECEDENCE =
+  "filler label synonym narrower broader guess alternative related common".split(" ");
 const precedenceOf = (sense) => KINDS_BY_PRECEDENCE.indexOf(sense.kind);
 
 /** An English word or label as senses name it, and as it is found in the index. */

@@ -2,8 +2,7 @@ import { ENGLISH_FILLERS } from "./fillers.js";
 import { targetOf } from "./entries.js";
 
 const SHORTEST_JOINED_NAME = 6;
-const STRENGTH = { inSynonym: 0.9, inLooks: 0.8, inBroader: 0.8 };
-const MOST_MENTIONS = 60;
+const MENTION = { ofName: 1, other: 0.5 };
 
 export const contentWords = (text) =>
   targetOf(text)
@@ -44,23 +43,14 @@ export function addKinds(entries, ideas) {
 
 /** "bald" and "dojo" lead to a template whose other names or looks mention them. */
 export function addMentions(entries, ideas) {
-  const mentions = new Map();
   for (const idea of ideas) {
-    const mention = (text, strength) => {
-      for (const word of contentWords(text ?? "")) {
-        if (!mentions.has(word)) mentions.set(word, []);
-        mentions.get(word).push({ target: targetOf(idea.label), strength });
-      }
-    };
     const isName = idea.facet === "who";
-    for (const synonym of idea.synonyms) mention(synonym, STRENGTH.inSynonym * (isName ? 1 : 0.6));
-    mention(idea.looks, STRENGTH.inLooks * (isName ? 1 : 0.5));
-    if (isName) mention(idea.broader, STRENGTH.inBroader);
-  }
-  for (const [word, found] of mentions) {
-    const strongestFirst = found.sort((a, b) => b.strength - a.strength);
-    for (const each of strongestFirst.slice(0, MOST_MENTIONS)) {
-      entries.add(word, { kind: "related", language: "en", ...each });
-    }
+    const mention = (text, strength) => {
+      const sense = { kind: "related", language: "en", target: targetOf(idea.label), strength };
+      for (const word of contentWords(text ?? "")) entries.add(word, sense);
+    };
+    for (const synonym of idea.synonyms) mention(synonym, isName ? MENTION.ofName : MENTION.other);
+    mention(idea.looks, isName ? MENTION.ofName : MENTION.other);
+    if (isName) mention(idea.broader, MENTION.ofName);
   }
 }

@@ -1,11 +1,13 @@
-/** Remembers the results for the `size` keys that were computed last. */
+/** Remembers results, and starts afresh when it holds `size` of them. */
 export function memoise(size, compute) {
   const results = new Map();
   return (key) => {
-    if (!results.has(key)) {
-      if (results.size >= size) results.delete(results.keys().next().value);
-      results.set(key, compute(key));
+    let result = results.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      if (results.size >= size) results.clear();
+      results.set(key, result);
     }
-    return results.get(key);
+    return result;
   };
 }

@@ -2,7 +2,7 @@ import { memoise } from "./memoise.js";
 import { spell } from "./text/splitWords.js";
 import { visitTokens } from "./tokens.js";
 
-const KEPT_LABELS = 2000;
+const KEPT_LABELS = 4000;
 
 const RESULTS = `
   SELECT wanted.key AS place, items.id, extractedText AS text, linkTitle AS title, labels
@@ -19,14 +19,18 @@ const tokensOfLabel = memoise(KEPT_LABELS, (label) => {
   return tokens;
 });
 
+/** Trying first the labels that visibly hold the word spares folding the rest. */
+function matchedLabel(clause, labels) {
+  const word = clause.tokens[0].slice(1);
+  const hasToken = (label) => tokensOfLabel(label).some((token) => isTokenOf(clause, token));
+  const holdsWord = (label) => label.replaceAll(" ", "").includes(word) && hasToken(label);
+  if (labels.includes(word) && hasToken(word)) return word;
+  return labels.find(holdsWord) ?? labels.find(hasToken);
+}
+
 /** The tag, or the words of the caption or title, that a clause matched. */
 function matchedBy(clause, row, typed) {
-  if (clause.field === "tag") {
-    const labels = JSON.parse(row.labels);
-    const word = clause.tokens[0].slice(1);
-    const hasToken = (label) => tokensOfLabel(label).some((token) => isTokenOf(clause, token));
-    return labels.find((label) => label === word && hasToken(label)) ?? labels.find(hasToken);
-  }
+  if (clause.field === "tag") return matchedLabel(clause, (row.tags ??= JSON.parse(row.labels)));
   if (clause.kind === "literal" && !clause.isPrefix && !clause.isCompletion) return typed;
   let found = null;
   visitTokens(clause.field, row[clause.field] ?? "", (token, words) => {

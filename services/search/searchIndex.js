@@ -1,17 +1,20 @@
 import { readSearchableItems } from "./searchableItems.js";
 import { splitWords } from "./text/splitWords.js";
-import { isTerm, TOKENIZER_VERSION, tokensOf } from "./tokens.js";
+import { isTerm, MARKS, TOKENIZER_VERSION, tokensOf } from "./tokens.js";
 
 const REBUILD_BATCH = 1000;
 
-/** Words this long may be several that a text reader ran together. */
-export const RUN_TOGETHER_LENGTH = 12;
+/** A long word that hardly any caption has may be several that the text reader ran together. */
+export const MAY_BE_RUN_TOGETHER = `length(word) >= 12 AND mark = '${MARKS.text.word}' AND items < 3`;
+
+/** In characters, with the token's mark. */
+export const LONGEST_INDEXED_PREFIX = 4;
 
 const TABLES = ["searchIndex", "searchTerms", "searchLabels", "searchVersion"];
 const SCHEMA = `
   ${TABLES.map((table) => `DROP TABLE IF EXISTS ${table};`).join("")}
   CREATE VIRTUAL TABLE searchIndex USING fts5(
-    tokens, labels UNINDEXED, tokenize = 'ascii', detail = none, columnsize = 0, prefix = '2 3 4'
+    tokens, labels UNINDEXED, tokenize = 'ascii', detail = none, columnsize = 0, prefix = '2 3 ${LONGEST_INDEXED_PREFIX}'
   );
   INSERT INTO searchIndex (searchIndex, rank) VALUES ('secure-delete', 1);
   CREATE TABLE searchTerms (
@@ -21,9 +24,9 @@ const SCHEMA = `
     items INTEGER NOT NULL,
     PRIMARY KEY (word, mark)
   ) WITHOUT ROWID;
-  CREATE INDEX searchTermsBackwards ON searchTerms (backwards);
-  CREATE INDEX searchTermsRunTogether ON searchTerms (word)
-    WHERE length(word) >= ${RUN_TOGETHER_LENGTH};
+  CREATE INDEX searchTermsForwards ON searchTerms (length(word), word);
+  CREATE INDEX searchTermsBackwards ON searchTerms (length(word), backwards);
+  CREATE INDEX searchTermsRunTogether ON searchTerms (word, items) WHERE ${MAY_BE_RUN_TOGETHER};
   CREATE TABLE searchLabels (
     label TEXT PRIMARY KEY,
     words TEXT NOT NULL,

@@ -1,3 +1,13 @@
+let scratch = new Int32Array(0);
+
+/** Zeroed arrays indexed by seq, valid until the next call. Fresh ones cost more than the sums. */
+function blankColumns(count, size) {
+  const length = size + 1;
+  if (scratch.length < count * length) scratch = new Int32Array(count * length);
+  else scratch.fill(0, 0, count * length);
+  return Array.from({ length: count }, (_, at) => scratch.subarray(at * length, (at + 1) * length));
+}
+
 /** The most points that any of these clauses gives in each group. */
 function mostByGroup(clauses) {
   const most = new Map();
@@ -12,12 +22,10 @@ function mostByGroup(clauses) {
 /**
  * Adds up `lists` of `{ clause, seqs }`. For each item in `seen` it gives the score so far, and the
  * most that the score could become if the item also matched every `unread` clause: `mostUnread` plus
- * the item's lead.
+ * the item's lead. Use the result before the next `await`.
  */
 export function tally(lists, unread, size) {
-  const [scores, leads] = [new Int32Array(size + 1), new Int32Array(size + 1)];
-  const lastGroup = new Uint16Array(size + 1);
-  const isAdmitted = new Uint8Array(size + 1);
+  const [scores, leads, lastGroup, isAdmitted] = blankColumns(4, size);
   const seen = [];
   const stillToGain = mostByGroup(unread);
   const entries = lists
@@ -64,4 +72,36 @@ export function leaders(tallied, count) {
     if (best.push(seq) >= 2 * count) trim();
   }
   return trim();
+}
+
+function marked(seqs, size) {
+  const [isMarked] = blankColumns(1, size);
+  for (let at = 0; at < seqs.length; at++) isMarked[seqs[at]] = 1;
+  return isMarked;
+}
+
+/** The lists with nothing in them but these items. */
+export function keepOnly(seqs, lists, size) {
+  const isKept = marked(seqs, size);
+  return lists.map((list) => {
+    const kept = [];
+    for (let at = 0; at < list.seqs.length; at++) {
+      if (isKept[list.seqs[at]]) kept.push(list.seqs[at]);
+    }
+    return { clause: list.clause, seqs: kept };
+  });
+}
+
+/** A few clauses whose lists between them hold all these items. */
+export function clausesCovering(seqs, lists, size) {
+  const isUncovered = marked(seqs, size);
+  const covering = new Set();
+  for (const list of [...lists].sort((a, b) => b.clause.quality - a.clause.quality)) {
+    for (let at = 0; at < list.seqs.length; at++) {
+      if (!isUncovered[list.seqs[at]]) continue;
+      isUncovered[list.seqs[at]] = 0;
+      covering.add(list.clause);
+    }
+  }
+  return [...covering];
 }

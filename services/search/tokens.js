@@ -2,7 +2,7 @@ import { couldBeSerbian, otherSpellings } from "./text/otherSpellings.js";
 import { isCharacter, joinWords, splitWords } from "./text/splitWords.js";
 
 /** Raise this with any change to folding, tokens or the index's tables: the index is rebuilt. */
-export const TOKENIZER_VERSION = 2;
+export const TOKENIZER_VERSION = 3;
 
 // A token is a mark, which says where the word stands, and then the folded word. Tokens whose mark
 // starts with 0 are left out of the table of terms, and share one entry of each prefix index.
@@ -12,11 +12,6 @@ export const MARKS = {
   text: { word: "t", respelled: "a", pair: "00pt" },
   title: { word: "h", respelled: "b", pair: "00ph" }
 };
-
-export const TERM_MARKS = [
-  LABEL_MARK,
-  ...Object.values(MARKS).flatMap((marks) => [marks.word, marks.respelled])
-];
 
 export const mediaTypeToken = (mediaType) => `00mt${mediaType}`;
 

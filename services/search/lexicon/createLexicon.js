@@ -4,6 +4,7 @@ import { openTable } from "./byteTable.js";
 import { decodeSense } from "./senses.js";
 
 const KEPT_BLOCKS = 96;
+const KEPT_WORDS = 2048;
 const KEPT_STRINGS = 4096;
 
 export const EMPTY_LEXICON = { sensesOf: () => [], keysStartingWith: () => [] };
@@ -52,7 +53,7 @@ export function readLexicon(bytes) {
     return keys;
   }
 
-  return { sensesOf, keysStartingWith };
+  return { sensesOf: memoise(KEPT_WORDS, sensesOf), keysStartingWith };
 }
 
 /** Reads the file at the first `open()`. While it cannot be had, search works without it. */
@@ -61,8 +62,7 @@ export function createLexicon(readBytes) {
   async function read() {
     try {
       return readLexicon(await readBytes());
-    } catch (error) {
-      console.warn("Searching without the lexicon:", error);
+    } catch {
       return EMPTY_LEXICON;
     }
   }

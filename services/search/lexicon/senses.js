@@ -11,8 +11,9 @@ import { LANGUAGES } from "../../../constants/languages.js";
  * narrower   the target is a kind of it
  * broader    it is a kind of the target
  * related    pictures that it describes are often tagged with the target
+ * alternative  the target is another thing of its kind, for which a tagger may mistake it
  */
-const KINDS = ["filler", "common", "label", "synonym", "guess", "narrower", "broader", "related"];
+const KINDS = "filler common label synonym guess narrower broader related alternative".split(" ");
 
 const RADIX = 36;
 const STRENGTH_STEPS = 9;

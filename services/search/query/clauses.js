@@ -179,7 +179,7 @@ export function clausesOf(lexicon, query) {
     ...query.terms.flatMap((term) => termClauses(term, query)),
     ...joinedClauses(query),
     ...meaningful.flatMap((span) =>
-      meaningsOf(lexicon, span.senses).flatMap((meaning) => meaningClauses(span, meaning))
+      meaningsOf(lexicon, span).flatMap((meaning) => meaningClauses(span, meaning))
     )
   ];
 }

@@ -1,9 +1,10 @@
-import { backwards, RUN_TOGETHER_LENGTH } from "../searchIndex.js";
+import { backwards, LONGEST_INDEXED_PREFIX, MAY_BE_RUN_TOGETHER } from "../searchIndex.js";
 import { typosAllowedIn } from "../text/typos.js";
-import { TERM_MARKS } from "../tokens.js";
 
-const MOST_LISTED_COMPLETIONS = 40;
-const SAMPLED_ITEMS = 2000;
+const MOST_LISTED_COMPLETIONS = 24;
+const LONGEST_FIRST_PART = 12;
+const LONGEST_INTACT_PART = 4;
+const SAMPLED_ITEMS = 1000;
 // A word that this many items have is not a typo, and its misreadings would rank after them all.
 const COMMON_WORD_ITEMS = 100;
 
@@ -11,32 +12,27 @@ const startsWith = (column, prefix) =>
   `${column} >= ${prefix} AND ${column} < ${prefix} || char(1114111)`;
 
 // One slip leaves a word's start or its end intact, and brings in at most one foreign letter.
-const NEARLY_THE_WORD = `length(word) BETWEEN near.shortest AND near.longest
-  AND (near.slips = 2 OR length(trim(word, near.letters)) <= 1)`;
+const nearlyTheWord = (index, column, part) => `
+  SELECT word FROM near CROSS JOIN json_each(near.lengths) AS size
+  CROSS JOIN searchTerms INDEXED BY ${index}
+  WHERE length(word) = size.value + 0 AND ${startsWith(column, part)}
+    AND (near.slips = 2 OR length(trim(word, near.letters)) <= 1)`;
 
 const LIBRARY_TERMS = `
   WITH near AS MATERIALIZED (
     SELECT value ->> 'typed' AS typed, value ->> 'reversed' AS reversed, value ->> 'head' AS head,
       value ->> 'tail' AS tail, value ->> 'slips' AS slips, value ->> 'letters' AS letters,
-      value ->> 'shortest' AS shortest, value ->> 'longest' AS longest
+      value ->> 'lengths' AS lengths, value ->> 'longer' AS longer
     FROM json_each(?)
     WHERE (SELECT total(items) FROM searchTerms WHERE word = value ->> 'typed') < ${COMMON_WORD_ITEMS}
   ), similar AS (
-    SELECT word FROM near CROSS JOIN searchTerms
-    WHERE ${startsWith("word", "near.head")} AND ${NEARLY_THE_WORD}
-    UNION SELECT word FROM near CROSS JOIN searchTerms
-    WHERE ${startsWith("backwards", "near.tail")} AND ${NEARLY_THE_WORD}
-    UNION SELECT word FROM near CROSS JOIN searchTerms
-    WHERE ${startsWith("backwards", "near.reversed")}
+    ${nearlyTheWord("searchTermsForwards", "word", "near.head")}
+    UNION ${nearlyTheWord("searchTermsBackwards", "backwards", "near.tail")}
+    UNION SELECT word FROM near CROSS JOIN json_each(near.longer) AS size
+    CROSS JOIN searchTerms INDEXED BY searchTermsBackwards
+    WHERE length(word) = size.value + 0 AND ${startsWith("backwards", "near.reversed")}
     UNION SELECT word FROM near CROSS JOIN searchTerms INDEXED BY searchTermsRunTogether
-    WHERE length(word) >= ${RUN_TOGETHER_LENGTH} AND instr(word, near.typed) > 1
-  ), completed AS MATERIALIZED (
-    SELECT prefix.value AS prefix, (
-      SELECT json_group_array(json_array(mark || word, items)) FROM (
-        SELECT mark, word, items FROM searchTerms
-        WHERE word > prefix.value AND word < prefix.value || char(1114111)
-        LIMIT ${MOST_LISTED_COMPLETIONS + 1})
-    ) AS completions FROM json_each(?) AS prefix
+    WHERE ${MAY_BE_RUN_TOGETHER} AND instr(word, near.typed) > 1
   )
   SELECT
     (SELECT max(seq) FROM items) AS size,
@@ -44,22 +40,29 @@ const LIBRARY_TERMS = `
     (SELECT json_group_array(json_array(mark || word, items))
      FROM (SELECT word AS wanted FROM similar UNION ALL SELECT value FROM json_each(?))
      CROSS JOIN searchTerms ON word = wanted) AS counts,
-    (SELECT json_group_array(json_array(prefix, json(completions))) FROM completed) AS completed,
-    (SELECT json_group_array(json_array(mark.value || prefix, (
+    (SELECT json_group_array(json_array(start, items, json(completions))) FROM (
+       SELECT mark || prefix.value AS start, sum(items) AS items,
+         iif(count(*) <= ${MOST_LISTED_COMPLETIONS}, json_group_array(json_array(mark || word, items)), NULL)
+           AS completions
+       FROM json_each(?) AS prefix CROSS JOIN searchTerms
+       WHERE word > prefix.value AND word < prefix.value || char(1114111) GROUP BY start)) AS completed,
+    (SELECT json_group_array(json_array(prefix.value, (
        SELECT count(*) FROM searchIndex
-       WHERE searchIndex MATCH '"' || mark.value || prefix || '"*'
+       WHERE searchIndex MATCH '"' || prefix.value || '"*'
          AND rowid > (SELECT max(seq) FROM items) - ${SAMPLED_ITEMS})))
-     FROM completed CROSS JOIN json_each('${JSON.stringify(TERM_MARKS)}') AS mark
-     WHERE json_array_length(completions) > ${MOST_LISTED_COMPLETIONS}) AS sampled`;
+     FROM json_each(?) AS prefix) AS sampled`;
 
 // In a word of four letters, swapping the middle two changes both its start and its end.
 const withMiddleSwap = (word) => [...new Set([word, word.replace(/^(.)(.)(.)(.)$/u, "$1$3$2$4")])];
 
+const between = (first, last) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
+
 function nearWord(typed) {
   const letters = Array.from(typed);
   const slips = typosAllowedIn(typed);
-  const head = slips === 2 ? 3 : Math.max(2, (letters.length - 1) >> 1);
-  const tail = slips === 2 ? 3 : Math.max(2, letters.length - head - 1);
+  const [head, tail] = [letters.length - 1, letters.length].map((length) =>
+    Math.max(2, Math.min(LONGEST_INTACT_PART, length >> 1))
+  );
   return {
     typed,
     reversed: backwards(typed),
@@ -67,39 +70,47 @@ function nearWord(typed) {
     tail: backwards(letters.slice(-tail).join("")),
     slips,
     letters: `${typed}rnvl`,
-    shortest: letters.length - slips,
-    longest: letters.length + slips
+    lengths: between(letters.length - slips, letters.length + slips),
+    longer: between(letters.length + 2, letters.length + LONGEST_FIRST_PART)
   };
 }
 
+const isShort = (token) => Array.from(token).length <= LONGEST_INDEXED_PREFIX;
+
 /**
- * Asks the table of terms, in one round trip, how many items have each of some `words`, which words
- * complete each of some `prefixes`, and which words resemble those in `near`.
+ * Asks the table of terms, in one round trip, how many items have each of some `words`, what
+ * completes each of some tokens in `prefixes`, and which words resemble those in `near`.
  */
 export async function readLibraryTerms(db, { words, prefixes, near }) {
-  const nearWords = [...new Set(near)].filter(typosAllowedIn).flatMap(withMiddleSwap).map(nearWord);
-  const lists = [nearWords, [...new Set(prefixes)], [...new Set(words)]];
+  const lists = [
+    [...new Set(near)].filter(typosAllowedIn).flatMap(withMiddleSwap).map(nearWord),
+    words,
+    prefixes.filter((token) => !isShort(token)).map((token) => token.slice(1)),
+    prefixes.filter(isShort)
+  ];
   const row = await db.get(
     LIBRARY_TERMS,
-    lists.map((list) => JSON.stringify(list))
+    lists.map((list) => JSON.stringify([...new Set(list)]))
   );
   const size = row.size ?? 0;
-  const completed = new Map(JSON.parse(row.completed));
-  const counts = new Map([...JSON.parse(row.counts), ...[...completed.values()].flat()]);
-  const sampled = new Map(JSON.parse(row.sampled));
+  const counts = new Map(JSON.parse(row.counts));
   const present = new Set(Array.from(counts.keys(), (token) => token.slice(1)));
+  const starting = new Map();
+  for (const [token, count, completions] of JSON.parse(row.completed)) {
+    starting.set(token, { count, completions: completions?.map(([each]) => each) });
+    for (const [each, items] of completions ?? []) counts.set(each, items);
+  }
+  for (const [token, newest] of JSON.parse(row.sampled)) {
+    // Older items may match where the newest do not, so an estimate is never 0.
+    const count = size > SAMPLED_ITEMS ? (newest * size) / SAMPLED_ITEMS || 0.5 : newest;
+    starting.set(token, { count });
+  }
   return {
     size,
     similar: JSON.parse(row.similar),
     hasWord: (word) => present.has(word),
     countOf: (token) => counts.get(token) ?? 0,
-    /** The longer tokens that start with this one, or null if they are too many to list. */
-    completionsOf(token) {
-      if (sampled.has(token)) return null;
-      const all = completed.get(token.slice(1)).map(([completion]) => completion);
-      return all.filter((completion) => completion[0] === token[0]);
-    },
-    /** Judged by the newest items; older ones may match where these do not, so it is never 0. */
-    estimateStarting: (token) => sampled.get(token) * Math.max(1, size / SAMPLED_ITEMS) || 0.5
+    /** About how many items have a token that starts with this one, and which tokens, if few. */
+    startingWith: (token) => starting.get(token) ?? { count: 0, completions: [] }
   };
 }

@@ -34,7 +34,9 @@ export function sensesOfForms(lexicon, text, language) {
   const forms = wordForms(text, language, (stem) => startsAKey(lexicon, stem));
   const senses = forms.flatMap((form) => lexicon.sensesOf(form));
   return weakened(
-    senses.filter((sense) => sense.language === language && isVocabulary(sense)),
+    senses.filter(
+      (sense) => sense.language === language && (isVocabulary(sense) || sense.kind === "related")
+    ),
     "form"
   );
 }

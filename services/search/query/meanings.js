@@ -36,15 +36,13 @@ function furtherMeaning(sense, via) {
       admits: via.admits
     };
   }
-  const admits =
-    kind === "broader"
-      ? ADMITS.always
-      : ADMITS[strength >= CLOSELY_RELATED ? "whenFew" : "whenNone"];
+  const isAlternative = kind === "alternative";
+  const admits = strength >= CLOSELY_RELATED ? ADMITS.whenFew : ADMITS.whenNone;
   return {
     target,
     kind: "related",
-    quality: QUALITY.related * share * strength,
-    admits: Math.min(admits, via.admits)
+    quality: QUALITY.related * share * strength * (isAlternative ? DISCOUNT.alternative : 1),
+    admits: isAlternative ? ADMITS.never : Math.min(admits, via.admits)
   };
 }
 
@@ -58,9 +56,10 @@ function bestByTarget(meanings) {
   return [...best.values()];
 }
 
-/** The English words and tags that some senses lead to: `{ target, kind, quality, admits }`. */
-export function meaningsOf(lexicon, senses) {
+/** The English words and tags that a term or phrase leads to: `{ target, kind, quality, admits }`. */
+export function meaningsOf(lexicon, { senses, isInner }) {
   const direct = bestByTarget(senses.filter(hasMeaning).map(directMeaning));
+  if (isInner) return direct;
   const asTyped = { kind: "synonym", quality: QUALITY.translation, admits: ADMITS.always };
   const own = senses
     .filter((sense) => sense.target && !hasMeaning(sense))
@@ -68,9 +67,8 @@ export function meaningsOf(lexicon, senses) {
   const further = direct.slice(0, MEANINGS_FOLLOWED).flatMap((via) => {
     const isTranslated = via.kind === "translation";
     const forms = isTranslated ? sensesOfForms(lexicon, via.target, "en") : [];
-    // A synonym's own synonyms, and a synonym's related words, have drifted too far.
-    const isFollowed = (sense) =>
-      isTranslated || via.kind !== "synonym" || ["narrower", "broader"].includes(sense.kind);
+    // A synonym's own synonyms have drifted too far.
+    const isFollowed = (sense) => via.kind !== "synonym" || !isVocabulary(sense);
     return [...lexicon.sensesOf(via.target), ...forms]
       .filter((sense) => sense.language === "en" && sense.target && isFollowed(sense))
       .map((sense) => furtherMeaning(sense, via));

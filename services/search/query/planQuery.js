@@ -3,13 +3,13 @@ import { isTerm } from "../tokens.js";
 import { clause, clausesOf, formsOf, inEachField, tokensOfRun } from "./clauses.js";
 import { readLibraryTerms } from "./libraryTerms.js";
 import { formClauses, similarWordClauses } from "./looseClauses.js";
-import { ADMITS, QUALITY } from "./qualities.js";
+import { ADMITS, DISCOUNT, QUALITY } from "./qualities.js";
 import { readQuery } from "./readQuery.js";
 
 const POINTS = 100_000;
 
 // The commonest word weighs this share of the rarest.
-const LEAST_WEIGHT = 0.5;
+const LEAST_WEIGHT = 0.45;
 // These are shares of the weight of the query's average word.
 const FILLER = { each: 0.02, inAll: 0.05 };
 const PAIR_WITH_FILLER = { each: 0.14, inAll: 0.55 };
@@ -17,8 +17,8 @@ const PAIR = 0.11;
 // Pairs are not counted in the table of terms; few items have any one of them.
 const ASSUMED_PAIR_COUNT = 50;
 
-const MANY_MATCHES = 2000;
-const INDIRECT_MATCHES_KEPT = 12;
+const MANY_MATCHES = 1000;
+const INDIRECT_MATCHES_KEPT = 8;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const shareOf = ({ each, inAll }, count) => Math.min(each, inAll / count);
@@ -29,12 +29,12 @@ function countItems(library, { tokens, isPrefix }) {
   const terms = tokens.filter(isTerm);
   if (!terms.length) return ASSUMED_PAIR_COUNT;
   if (!isPrefix) return Math.min(...terms.map(library.countOf));
-  return library.estimateStarting(tokens[0]);
+  return library.startingWith(tokens[0]).count;
 }
 
 /** FTS5 merges a long prefix's lists whole before it gives any, so a few words are better named. */
 function spellOutPrefix(library, match) {
-  const completions = match.isPrefix && library.completionsOf(match.tokens[0]);
+  const completions = match.isPrefix && library.startingWith(match.tokens[0]).completions;
   if (!completions) return match;
   const tokens = match.kind === "literal" ? completions : [...match.tokens, ...completions];
   return tokens.map((token) => ({
@@ -45,6 +45,18 @@ function spellOutPrefix(library, match) {
   }));
 }
 
+/** Of several ways to match the same words by the same tokens, the closest. */
+function withoutRepeats(matches) {
+  const closest = new Map();
+  for (const match of matches.sort((a, b) => b.quality - a.quality)) {
+    const key = `${match.from} ${match.to} ${match.isPrefix} ${match.tokens}`;
+    const closer = closest.get(key);
+    if (closer) closer.admits = Math.max(closer.admits, match.admits);
+    else closest.set(key, match);
+  }
+  return [...closest.values()];
+}
+
 const rarity = (library, count) =>
   1 -
   ((1 - LEAST_WEIGHT) * Math.log(Math.min(count || 1, library.size))) / Math.log(library.size + 8);
@@ -52,8 +64,7 @@ const rarity = (library, count) =>
 /** Gives each term `closeMatches`, the count of its commonest close match, and a `weight`. */
 function weighTerms(library, terms, clauses) {
   const close = clauses.filter(
-    (each) =>
-      each.admits === ADMITS.always && each.quality > QUALITY.typo.tag && each.tokens.every(isTerm)
+    (each) => each.admits === ADMITS.always && each.tokens.every(isTerm)
   );
   for (const term of terms) {
     const counts = close.filter((each) => covers(each, term)).map((each) => each.count);
@@ -67,14 +78,25 @@ function weighTerms(library, terms, clauses) {
   return average;
 }
 
-/** A word with a great many close matches has no use for hundreds of rare, indirect ones. */
+/**
+ * In a large library, weak evidence that a great many items have tells nothing, and a word with a
+ * great many close matches has no use for hundreds of indirect ones.
+ */
 function withoutFarFetched(matches, termAt) {
   const kept = termAt.map(() => 0);
+  const isWeak = (match) => match.quality < QUALITY.typo.title;
+  const tellsNothing = (match) =>
+    match.count >= MANY_MATCHES &&
+    (isWeak(match) || (termAt[match.from].isFiller && match.to - match.from === 1));
   const isDispensable = (match) =>
-    match.quality < QUALITY.translation && termAt[match.from].closeMatches >= MANY_MATCHES;
-  const dispensable = matches.filter(isDispensable).sort((a, b) => b.count - a.count);
+    match.quality < QUALITY.translation * DISCOUNT.partOfLabel &&
+    termAt[match.from].closeMatches >= MANY_MATCHES;
+  const telling = matches.filter((match) => !tellsNothing(match));
+  const dispensable = telling
+    .filter(isDispensable)
+    .sort((a, b) => b.quality - a.quality || b.count - a.count);
   return [
-    ...matches.filter((match) => !isDispensable(match)),
+    ...telling.filter((match) => !isDispensable(match)),
     ...dispensable.filter((match) => kept[match.from]++ < INDIRECT_MATCHES_KEPT)
   ];
 }
@@ -144,15 +166,16 @@ export async function planQuery(db, lexicon, text) {
       ...forms.flat(),
       ...words.flatMap((word, at) => [word.text, word.text + (words[at + 1]?.text ?? "")])
     ],
-    prefixes: wordsOf(proposed.filter((each) => each.isPrefix)),
+    prefixes: proposed.filter((each) => each.isPrefix).flatMap((each) => each.tokens),
     near: spelt.map((term) => term.text)
   });
 
-  const matches = [
+  const found = [
     ...proposed.flatMap((match) => spellOutPrefix(library, match)),
     ...terms.flatMap((term, at) => formClauses(library, term, forms[at])),
     ...spelt.flatMap((term) => similarWordClauses(lexicon, library, term))
   ].filter((match) => (match.count = countItems(library, match)));
+  const matches = withoutRepeats(found);
   const average = weighTerms(library, terms, matches);
   const termAt = terms.flatMap((term) => Array(term.to - term.from).fill(term));
   const clauses = [

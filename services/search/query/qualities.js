@@ -10,7 +10,7 @@ export const QUALITY = {
   synonym: 0.68,
   typo: { tag: 0.62, text: 0.6, title: 0.58 },
   insideWord: { tag: 0.5, text: 0.56, title: 0.5 },
-  related: 0.48
+  related: 0.57
 };
 
 /** What is left of a match's quality for each reason to doubt it. */
@@ -18,6 +18,7 @@ export const DISCOUNT = {
   partOfLabel: 0.98,
   inCaption: 0.7,
   narrower: 0.94,
+  alternative: 0.7,
   otherLanguage: 0.7,
   secondTypo: 0.8,
   realWord: 0.45,

@@ -82,8 +82,11 @@ export function readQuery(lexicon, query) {
   const isWorthKeeping = ({ from, to }) =>
     !terms.some((term) => term.from === from && term.to === to) &&
     to - from >= (SHORTEST_INNER_WORD[words[from].script] ?? 1);
-  const phrases = known
-    .filter(isWorthKeeping)
-    .map((phrase) => ({ ...phrase, senses: phrase.senses.filter((sense) => sense.target) }));
+  const phrases = known.filter(isWorthKeeping).map((phrase) => ({
+    ...phrase,
+    senses: phrase.senses.filter((sense) => sense.target),
+    isInner:
+      !terms.some(({ from }) => from === phrase.from) || !terms.some(({ to }) => to === phrase.to)
+  }));
   return { words, terms, phrases, isLineOfFiller: isAllFiller && terms.length > 2 };
 }

@@ -1,14 +1,13 @@
+import { MAX_TAG_LENGTH } from "../../../constants/limits.js";
 import { isVocabulary } from "../lexicon/senses.js";
 import { isCharacter, phraseOf, touches } from "../text/splitWords.js";
 import { exactSenses, startsAKey } from "./lookUp.js";
-
-const LONGEST_PHRASE = 14;
 
 /** Every run of words, `{ from, to, senses }`, that the lexicon knows; single spaced words aside. */
 export function knownPhrases(lexicon, words) {
   const phrases = [];
   for (let from = 0; from < words.length; from++) {
-    const last = Math.min(words.length, from + LONGEST_PHRASE);
+    const last = Math.min(words.length, from + MAX_TAG_LENGTH);
     for (let to = from + (isCharacter(words[from]) ? 1 : 2); to <= last; to++) {
       const run = words.slice(from, to);
       const senses = exactSenses(lexicon, run);

@@ -1,7 +1,8 @@
 const SHORTEST_WITH_A_TYPO = 4;
 const SHORTEST_WITH_TWO_TYPOS = 8;
 
-const asMisread = (word) => word.replaceAll("rn", "m").replaceAll("vv", "w").replaceAll("l", "i");
+const LOOK_ALIKES = { rn: "m", vv: "w", l: "i" };
+const asMisread = (word) => word.replace(/rn|vv|l/g, (letters) => LOOK_ALIKES[letters]);
 
 export function typosAllowedIn(word) {
   if (word.length < SHORTEST_WITH_A_TYPO || /^\d+$/.test(word)) return 0;

@@ -102,6 +102,8 @@ export const CASES_BY_KIND = {
     ...ranks("dog", tagged("dog"), tagged("pit bull")),
     { items: [tagged("cat"), tagged("dog"), tagged("tiger")], query: "cat", never: [1, 2] },
     { items: [tagged("happy"), tagged("sad")], query: "happy", never: [1] },
+    ...misses(tagged("dog", "happy"), "cat", "cats", "kitty", "🐱", "kedi", "猫"),
+    ...misses(tagged("pizza"), "burger", "🥑", "coffee"),
     ...misses(tagged("monkey"), "african", "immigrant")
   ],
   emoji: [
