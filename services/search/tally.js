@@ -25,8 +25,8 @@ function mostByGroup(clauses) {
  * the item's lead. Use the result before the next `await`.
  */
 export function tally(lists, unread, size) {
-  const [scores, leads, lastGroup, isAdmitted] = blankColumns(4, size);
-  const seen = [];
+  const [scores, leads, lastGroup, isAdmitted, seen] = blankColumns(5, size);
+  let seenCount = 0;
   const stillToGain = mostByGroup(unread);
   const entries = lists
     .flatMap(({ clause, seqs }) =>
@@ -38,7 +38,7 @@ export function tally(lists, unread, size) {
     for (let at = 0; at < seqs.length; at++) {
       const seq = seqs[at];
       if (lastGroup[seq] > group) continue;
-      if (!lastGroup[seq]) seen.push(seq);
+      if (!lastGroup[seq]) seen[seenCount++] = seq;
       lastGroup[seq] = group + 1;
       scores[seq] += points;
       leads[seq] += lead;
@@ -48,16 +48,15 @@ export function tally(lists, unread, size) {
     if (clause.admits) for (let at = 0; at < seqs.length; at++) isAdmitted[seqs[at]] = 1;
   }
   const mostUnread = [...stillToGain.values()].reduce((sum, points) => sum + points, 0);
-  return { seen, scores, leads, isAdmitted, mostUnread };
+  return { seen: seen.subarray(0, seenCount), scores, leads, isAdmitted, mostUnread };
 }
 
 /** Whether a score at `seq` ranks at or above the item `rival`. Ties go to the newest. */
-export const reaches = (score, seq, rival, { scores }) =>
-  score > scores[rival] || (score === scores[rival] && seq >= rival);
+export const reaches = (score, seq, rival, rivalScore) =>
+  score > rivalScore || (score === rivalScore && seq >= rival);
 
 /** The seqs of the `count` best admitted items, best first. */
-export function leaders(tallied, count) {
-  const { seen, scores, isAdmitted } = tallied;
+export function leaders({ seen, scores, isAdmitted }, count) {
   let best = [];
   let last = 0;
   function trim() {
@@ -68,7 +67,7 @@ export function leaders(tallied, count) {
   // Lists run from old to new, so backwards the likely leaders come early and few others pass.
   for (let at = seen.length - 1; at >= 0; at--) {
     const seq = seen[at];
-    if (!isAdmitted[seq] || !reaches(scores[seq], seq, last, tallied)) continue;
+    if (!isAdmitted[seq] || !reaches(scores[seq], seq, last, scores[last])) continue;
     if (best.push(seq) >= 2 * count) trim();
   }
   return trim();

@@ -2,7 +2,7 @@ import { openLists } from "./indexLists.js";
 import { clausesCovering, keepOnly, leaders, reaches, tally } from "./tally.js";
 
 // Costs are in entries read from the index.
-const COSTS = { firstRound: 2000, checkingAnItem: 40, seekingAnItem: 2, openingAList: 100 };
+const COSTS = { firstRound: 1500, checkingAnItem: 40, seekingAnItem: 1, openingAList: 100 };
 const GROWTH = 2;
 
 const countOf = (clauses) => clauses.reduce((sum, clause) => sum + clause.count, 0);
@@ -23,15 +23,16 @@ function withMatches(best, lists, size) {
 
 /** The items older than `horizon` that could still reach the top, or null if any item could. */
 function contendersFor(last, tallied, unread, horizon) {
-  const { seen, leads, isAdmitted, mostUnread } = tallied;
+  const { seen, scores, leads, isAdmitted, mostUnread } = tallied;
   const couldAdmit = unread.some((clause) => clause.admits);
-  if (couldAdmit && reaches(mostUnread, horizon - 1, last, tallied)) return null;
-  return seen.filter(
-    (seq) =>
-      seq < horizon &&
-      (couldAdmit || isAdmitted[seq]) &&
-      reaches(mostUnread + leads[seq], seq, last, tallied)
-  );
+  if (couldAdmit && reaches(mostUnread, horizon - 1, last, scores[last])) return null;
+  const contenders = [];
+  for (let at = 0; at < seen.length; at++) {
+    const seq = seen[at];
+    if (seq >= horizon || !(couldAdmit || isAdmitted[seq])) continue;
+    if (reaches(mostUnread + leads[seq], seq, last, scores[last])) contenders.push(seq);
+  }
+  return contenders;
 }
 
 /** The cheaper way to learn which unread clauses the contenders match, as `{ cost, run }`. */

@@ -137,12 +137,15 @@ function joinedClauses({ words, terms }) {
   );
 }
 
-function meaningClauses(span, { target, kind, quality, admits, isInCaptions }) {
+function meaningClauses(span, { target, kind, quality, admits, isInCaptions, isIndirect }) {
   const parts = target.split(" ");
   const make = (field, discount, tokens, most = admits) =>
-    clause(span, field, kind, quality * discount, tokens, { admits: Math.min(admits, most) });
+    clause(span, field, kind, quality * discount, tokens, {
+      admits: Math.min(admits, most),
+      isIndirect
+    });
   const clauses = [make("tag", 1, [LABEL_MARK + parts.join("")])];
-  if (isInCaptions === undefined) return clauses;
+  if (isIndirect) return clauses;
   const mark = parts.length === 1 ? MARKS.tag.word : LABEL_MARK;
   clauses.push(
     make(

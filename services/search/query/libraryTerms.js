@@ -5,8 +5,8 @@ const MOST_LISTED_COMPLETIONS = 24;
 const LONGEST_FIRST_PART = 12;
 const LONGEST_INTACT_PART = 4;
 const SAMPLED_ITEMS = 1000;
-// A word that this many items have is not a typo, and its misreadings would rank after them all.
-const COMMON_WORD_ITEMS = 100;
+// A word that this many items have is not a typo, and its misreadings would miss the first page.
+const COMMON_WORD_ITEMS = 60;
 
 const startsWith = (column, prefix) =>
   `${column} >= ${prefix} AND ${column} < ${prefix} || char(1114111)`;
@@ -69,7 +69,7 @@ function nearWord(typed) {
     head: letters.slice(0, head).join(""),
     tail: backwards(letters.slice(-tail).join("")),
     slips,
-    letters: `${typed}rnvl`,
+    letters: typed.replace("m", "mrn").replace("w", "wv"),
     lengths: between(letters.length - slips, letters.length + slips),
     longer: between(letters.length + 2, letters.length + LONGEST_FIRST_PART)
   };

@@ -33,7 +33,8 @@ function furtherMeaning(sense, via) {
       target,
       kind: via.kind,
       quality: via.quality * discount * strength,
-      admits: via.admits
+      admits: via.admits,
+      isIndirect: true
     };
   }
   const isAlternative = kind === "alternative";
@@ -41,6 +42,7 @@ function furtherMeaning(sense, via) {
   return {
     target,
     kind: "related",
+    isIndirect: true,
     quality: QUALITY.related * share * strength * (isAlternative ? DISCOUNT.alternative : 1),
     admits: isAlternative ? ADMITS.never : Math.min(admits, via.admits)
   };

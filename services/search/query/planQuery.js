@@ -3,7 +3,7 @@ import { isTerm } from "../tokens.js";
 import { clause, clausesOf, formsOf, inEachField, tokensOfRun } from "./clauses.js";
 import { readLibraryTerms } from "./libraryTerms.js";
 import { formClauses, similarWordClauses } from "./looseClauses.js";
-import { ADMITS, DISCOUNT, QUALITY } from "./qualities.js";
+import { ADMITS, QUALITY } from "./qualities.js";
 import { readQuery } from "./readQuery.js";
 
 const POINTS = 100_000;
@@ -17,8 +17,9 @@ const PAIR = 0.11;
 // Pairs are not counted in the table of terms; few items have any one of them.
 const ASSUMED_PAIR_COUNT = 50;
 
-const MANY_MATCHES = 1000;
-const INDIRECT_MATCHES_KEPT = 8;
+const MOST_ITEMS = { filler: 1000, weak: 1000, indirect: 3000 };
+
+const ITEMS_PER_LIST_COST = 1000;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const shareOf = ({ each, inAll }, count) => Math.min(each, inAll / count);
@@ -79,26 +80,23 @@ function weighTerms(library, terms, clauses) {
 }
 
 /**
- * In a large library, weak evidence that a great many items have tells nothing, and a word with a
- * great many close matches has no use for hundreds of indirect ones.
+ * In a large library, filler and weak evidence that a great many items have tell nothing, and a word
+ * needs only the closest of its indirect matches. A small library never reaches these bounds.
  */
-function withoutFarFetched(matches, termAt) {
-  const kept = termAt.map(() => 0);
-  const isWeak = (match) => match.quality < QUALITY.typo.title;
-  const tellsNothing = (match) =>
-    match.count >= MANY_MATCHES &&
-    (isWeak(match) || (termAt[match.from].isFiller && match.to - match.from === 1));
-  const isDispensable = (match) =>
-    match.quality < QUALITY.translation * DISCOUNT.partOfLabel &&
-    termAt[match.from].closeMatches >= MANY_MATCHES;
-  const telling = matches.filter((match) => !tellsNothing(match));
-  const dispensable = telling
-    .filter(isDispensable)
-    .sort((a, b) => b.quality - a.quality || b.count - a.count);
-  return [
-    ...telling.filter((match) => !isDispensable(match)),
-    ...dispensable.filter((match) => kept[match.from]++ < INDIRECT_MATCHES_KEPT)
-  ];
+function withoutFarFetched(closestFirst, termAt, size) {
+  const listCost = size / ITEMS_PER_LIST_COST;
+  const spent = { weak: termAt.map(() => 0), indirect: termAt.map(() => 0) };
+  return closestFirst.filter(({ from, to, quality, count, isIndirect }) => {
+    if (termAt[from].isFiller && to - from === 1) return count < MOST_ITEMS.filler;
+    const isWeak = quality < QUALITY.typo.title;
+    if (!isWeak && !isIndirect) return true;
+    const pool = isWeak ? "weak" : "indirect";
+    const isFirstWay =
+      !spent.weak[from] && !spent.indirect[from] && termAt[from].closeMatches <= count;
+    if (!isFirstWay && spent[pool][from] + count > MOST_ITEMS[pool]) return false;
+    spent[pool][from] += count + listCost;
+    return true;
+  });
 }
 
 /** Each word earns its share of its term's weight, times the quality of its best match. */
@@ -179,7 +177,7 @@ export async function planQuery(db, lexicon, text) {
   const average = weighTerms(library, terms, matches);
   const termAt = terms.flatMap((term) => Array(term.to - term.from).fill(term));
   const clauses = [
-    ...withoutFarFetched(matches, termAt).map((match) =>
+    ...withoutFarFetched(matches, termAt, library.size).map((match) =>
       withPoints(library, { ...query, termAt }, match)
     ),
     ...phraseClauses(query, average, library).filter((phrase) => phrase.count)

@@ -1,8 +1,9 @@
 const SHORTEST_WITH_A_TYPO = 4;
 const SHORTEST_WITH_TWO_TYPOS = 8;
 
-const LOOK_ALIKES = { rn: "m", vv: "w", l: "i" };
-const asMisread = (word) => word.replace(/rn|vv|l/g, (letters) => LOOK_ALIKES[letters]);
+const isMisread = (typed, other) =>
+  (other.includes("rn") && other.replace("rn", "m") === typed) ||
+  (other.includes("vv") && other.replace("vv", "w") === typed);
 
 export function typosAllowedIn(word) {
   if (word.length < SHORTEST_WITH_A_TYPO || /^\d+$/.test(word)) return 0;
@@ -25,11 +26,11 @@ function isWithin(a, b, edits) {
 
 /**
  * How many slips (a letter added, lost, changed or swapped) turn the typed word into the other: 1 or
- * 2, or 0 for too many. Any number of look-alike letters count as one.
+ * 2, or 0 for too many. "rn" read for "m" counts as one.
  */
 export function countTypos(typed, other) {
   const allowed = typosAllowedIn(typed);
   if (!allowed || typed === other) return 0;
-  if (isWithin(typed, other, 1) || asMisread(typed) === asMisread(other)) return 1;
+  if (isWithin(typed, other, 1) || isMisread(typed, other)) return 1;
   return allowed === 2 && isWithin(typed, other, 2) ? 2 : 0;
 }
