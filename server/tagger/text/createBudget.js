@@ -4,7 +4,7 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 // server read a picture exactly as an idle one does; the deadlines are for one that is overwhelmed.
 // PP-OCR goes first, and must leave Tesseract some of the time.
 const PADDLE = { length: 800, deadlineMs: 5500 };
-const TESSERACT = { length: 700, deadlineMs: 9000 };
+const TESSERACT = { length: 850, deadlineMs: 9000 };
 const LENGTH_PER_CALL = 1;
 
 /** Bounds the work on one item. Each `spend` resolves to whether a line that long may be read. */

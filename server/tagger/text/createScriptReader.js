@@ -6,6 +6,8 @@ import { VIETNAMESE } from "./scripts.js";
 
 const SURE = 0.93;
 const PROBE_LENGTH = 6;
+// As a share of what reading the line costs.
+const CLEANING_COST = 0.3;
 const SAMPLE_LINES = 3;
 const NOTHING = { ...readingOf([]), fit: 0, letters: 0 };
 
@@ -18,8 +20,11 @@ export function createScriptReader(tesseract, budget) {
   const readings = new Map();
   const modelsOf = (script) => Object.values(script.models).filter(tesseract.has);
 
-  function planesOf(line) {
-    if (!cleanings.has(line)) cleanings.set(line, cleanLine(line.frame, line.box));
+  async function planesOf(line) {
+    if (!cleanings.has(line)) {
+      const isAffordable = await budget.spendOnTesseract(CLEANING_COST * aspectOf(line.box));
+      cleanings.set(line, isAffordable ? cleanLine(line.frame, line.box) : []);
+    }
     return cleanings.get(line);
   }
 
@@ -36,7 +41,7 @@ export function createScriptReader(tesseract, budget) {
   /** Tries the ways of cleaning a line until one reads well. */
   async function readWell(line, script, model = modelsOf(script)[0], tries = Infinity) {
     let best = NOTHING;
-    for (const plane of planesOf(line).slice(0, tries)) {
+    for (const plane of (await planesOf(line)).slice(0, tries)) {
       const reading = await read(line, plane, script, model);
       best = bestOf([best, reading], merit);
       if (best.fit >= SURE || (best.fit > 0.8 && reading.fit < 0.6)) break;
@@ -46,7 +51,7 @@ export function createScriptReader(tesseract, budget) {
 
   /** How well each script reads a short stretch of one cleaning of a line. */
   async function probe(line, cleaning, scripts) {
-    const plane = planesOf(line)[cleaning];
+    const plane = (await planesOf(line))[cleaning];
     if (!plane) return [];
     const sample = partOf(plane, startOfUnread(line.reading), PROBE_LENGTH);
     const results = [];
