@@ -1,9 +1,10 @@
 import { deflateRawSync } from "node:zlib";
 import { packTable } from "../services/search/lexicon/byteTable.js";
+import { MAX_BLOCK_BYTES } from "../services/search/lexicon/createLexicon.js";
 import { encodeSense } from "../services/search/lexicon/senses.js";
 
 // Larger blocks pack tighter; smaller ones are quicker to inflate on a phone.
-const BLOCK_CHARACTERS = 2500;
+const BLOCK_CHARACTERS = 1200;
 
 const bytesOf = (text) => Buffer.from(text);
 
@@ -24,6 +25,8 @@ export function packLexicon(entries) {
     const codes = senses.map((sense) => encodeSense(sense, (target) => numbers.get(target)));
     blocks.at(-1).text += `${key}\t${codes.join(" ")}\n`;
   }
+  const tooLong = blocks.find(({ text }) => bytesOf(text).length > MAX_BLOCK_BYTES);
+  if (tooLong) throw new Error(`A word near "${tooLong.firstKey}" has too many senses`);
   return packTable([
     packTable(blocks.map(({ text }) => deflateRawSync(text, { level: 9 }))),
     packTable(blocks.map(({ firstKey }) => bytesOf(firstKey))),

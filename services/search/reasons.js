@@ -19,13 +19,16 @@ const tokensOfLabel = memoise(KEPT_LABELS, (label) => {
   return tokens;
 });
 
-/** Trying first the labels that visibly hold the word spares folding the rest. */
+// Results that match a clause mostly do so by the same tag, which spares folding their other tags.
+const lastLabelOf = new WeakMap();
+
 function matchedLabel(clause, labels) {
-  const word = clause.tokens[0].slice(1);
   const hasToken = (label) => tokensOfLabel(label).some((token) => isTokenOf(clause, token));
-  const holdsWord = (label) => label.replaceAll(" ", "").includes(word) && hasToken(label);
-  if (labels.includes(word) && hasToken(word)) return word;
-  return labels.find(holdsWord) ?? labels.find(hasToken);
+  const likely = [lastLabelOf.get(clause), clause.tokens[0].slice(1)];
+  const label =
+    likely.find((each) => labels.includes(each) && hasToken(each)) ?? labels.find(hasToken);
+  lastLabelOf.set(clause, label);
+  return label;
 }
 
 /** The tag, or the words of the caption or title, that a clause matched. */

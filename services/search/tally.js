@@ -1,11 +1,22 @@
-let scratch = new Int32Array(0);
+const COLUMNS = ["seen", "scores", "leads", "lastGroup", "isAdmitted"];
 
-/** Zeroed arrays indexed by seq, valid until the next call. Fresh ones cost more than the sums. */
-function blankColumns(count, size) {
-  const length = size + 1;
-  if (scratch.length < count * length) scratch = new Int32Array(count * length);
-  else scratch.fill(0, 0, count * length);
-  return Array.from({ length: count }, (_, at) => scratch.subarray(at * length, (at + 1) * length));
+// Columns indexed by seq. Making or wiping them whole would cost more than the sums, so they are
+// kept, and only the entries that the last tally touched are wiped.
+let columns = { seen: new Int32Array(0) };
+let seenCount = 0;
+
+function blankColumns(size) {
+  if (columns.seen.length <= size) {
+    const column = () => new Int32Array(2 * size + 1);
+    columns = Object.fromEntries(COLUMNS.map((name) => [name, column()]));
+    seenCount = 0;
+  }
+  const { seen, scores, leads, lastGroup, isAdmitted } = columns;
+  for (; seenCount > 0; seenCount--) {
+    const seq = seen[seenCount - 1];
+    scores[seq] = leads[seq] = lastGroup[seq] = isAdmitted[seq] = 0;
+  }
+  return columns;
 }
 
 /** The most points that any of these clauses gives in each group. */
@@ -25,8 +36,8 @@ function mostByGroup(clauses) {
  * the item's lead. Use the result before the next `await`.
  */
 export function tally(lists, unread, size) {
-  const [scores, leads, lastGroup, isAdmitted, seen] = blankColumns(5, size);
-  let seenCount = 0;
+  const { seen, scores, leads, lastGroup, isAdmitted } = blankColumns(size);
+  let count = 0;
   const stillToGain = mostByGroup(unread);
   const entries = lists
     .flatMap(({ clause, seqs }) =>
@@ -38,7 +49,7 @@ export function tally(lists, unread, size) {
     for (let at = 0; at < seqs.length; at++) {
       const seq = seqs[at];
       if (lastGroup[seq] > group) continue;
-      if (!lastGroup[seq]) seen[seenCount++] = seq;
+      if (!lastGroup[seq]) seen[count++] = seq;
       lastGroup[seq] = group + 1;
       scores[seq] += points;
       leads[seq] += lead;
@@ -47,6 +58,7 @@ export function tally(lists, unread, size) {
   for (const { clause, seqs } of lists) {
     if (clause.admits) for (let at = 0; at < seqs.length; at++) isAdmitted[seqs[at]] = 1;
   }
+  seenCount = count;
   const mostUnread = [...stillToGain.values()].reduce((sum, points) => sum + points, 0);
   return { seen: seen.subarray(0, seenCount), scores, leads, isAdmitted, mostUnread };
 }
@@ -74,7 +86,7 @@ export function leaders({ seen, scores, isAdmitted }, count) {
 }
 
 function marked(seqs, size) {
-  const [isMarked] = blankColumns(1, size);
+  const isMarked = new Uint8Array(size + 1);
   for (let at = 0; at < seqs.length; at++) isMarked[seqs[at]] = 1;
   return isMarked;
 }

@@ -3,9 +3,11 @@ import { memoise } from "../memoise.js";
 import { openTable } from "./byteTable.js";
 import { decodeSense } from "./senses.js";
 
-const KEPT_BLOCKS = 96;
+export const MAX_BLOCK_BYTES = 1 << 16;
+
+const KEPT_BLOCKS = 256;
 const KEPT_WORDS = 2048;
-const KEPT_STRINGS = 4096;
+const KEPT_STRINGS = 8192;
 
 export const EMPTY_LEXICON = { sensesOf: () => [], keysStartingWith: () => [] };
 
@@ -16,7 +18,8 @@ export const EMPTY_LEXICON = { sensesOf: () => [], keysStartingWith: () => [] };
 export function readLexicon(bytes) {
   const file = openTable(bytes);
   const [blocks, firstKeys, targets] = [0, 1, 2].map((at) => openTable(file.at(at)));
-  const blockAt = memoise(KEPT_BLOCKS, (at) => strFromU8(inflateSync(blocks.at(at))));
+  const out = new Uint8Array(MAX_BLOCK_BYTES);
+  const blockAt = memoise(KEPT_BLOCKS, (at) => strFromU8(inflateSync(blocks.at(at), { out })));
   const firstKeyAt = memoise(KEPT_STRINGS, (at) => strFromU8(firstKeys.at(at)));
   const targetAt = memoise(KEPT_STRINGS, (at) => strFromU8(targets.at(at)));
 

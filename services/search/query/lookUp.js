@@ -32,7 +32,7 @@ export function exactSenses(lexicon, words) {
 
 export function sensesOfForms(lexicon, text, language) {
   const forms = wordForms(text, language, (stem) => startsAKey(lexicon, stem));
-  const senses = forms.flatMap((form) => lexicon.sensesOf(form));
+  const senses = forms.flatMap(lexicon.sensesOf);
   return weakened(
     senses.filter(
       (sense) => sense.language === language && (isVocabulary(sense) || sense.kind === "related")
@@ -46,6 +46,8 @@ export function sensesOfWord(lexicon, word) {
   const exact = exactSenses(lexicon, [word]);
   if (word.script !== "spaced") return exact;
   const languagesOf = (senses) => new Set(senses.map((sense) => sense.language));
+  const isEnglishFiller = exact.some((sense) => sense.kind === "filler" && sense.language === "en");
+  if (isEnglishFiller) return exact;
   const settled = languagesOf(exact.filter((sense) => ["label", "filler"].includes(sense.kind)));
   const known = languagesOf(exact);
   const languages = (known.size ? [...known] : INFLECTED_LANGUAGES).filter(

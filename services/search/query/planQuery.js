@@ -112,7 +112,8 @@ function withPoints(library, { termAt, isLineOfFiller }, match) {
   const isTelling = (term) => !term.isFiller && (!isLineOfFiller || matched.length > 1);
   const admits =
     isWholeTag || matched.some((term) => isTelling(term) && term.closeMatches < match.admits);
-  return { ...match, points, admits };
+  const { from, to, field, kind, quality, tokens, isPrefix, isCompletion, count } = match;
+  return { from, to, field, kind, quality, tokens, isPrefix, isCompletion, count, points, admits };
 }
 
 /** Terms that stand together earn more, and three of any kind in a row let an item in. */

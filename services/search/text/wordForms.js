@@ -3,17 +3,21 @@ import { ENDINGS, ENGLISH_IRREGULARS, STACKING_LANGUAGES } from "./endings.js";
 import { fold } from "./fold.js";
 import { serbianInLatin } from "./otherSpellings.js";
 
+const KEPT_WORDS = 1000;
 const SHORTEST_STEM = 3;
 const SHORTEST_HINDI_STEM = 2;
 
 export const INFLECTED_LANGUAGES = ["en", ...Object.keys(ENDINGS)];
 
-const endingsOf = memoise(Infinity, (language) => {
-  const endings = ENDINGS[language]?.split(/\s+/).map(fold) ?? [];
-  return [...new Set(language === "sr" ? [...endings, ...endings.map(serbianInLatin)] : endings)];
-});
-
 const alphabetOf = (text) => text.charCodeAt(0) >> 7;
+
+const endingsByAlphabet = memoise(Infinity, (language) => {
+  const endings = ENDINGS[language]?.split(/\s+/).map(fold) ?? [];
+  if (language === "sr") endings.push(...endings.map(serbianInLatin));
+  const byAlphabet = {};
+  for (const ending of new Set(endings)) (byAlphabet[alphabetOf(ending)] ??= []).push(ending);
+  return byAlphabet;
+});
 
 // One vowel and one consonant at the end of a short word: "hop" makes "hopping", never "hoping".
 const DOUBLES_ITS_END = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
@@ -49,6 +53,10 @@ function englishForms(word) {
   );
 }
 
+const otherEnglishForms = memoise(KEPT_WORDS, (word) =>
+  [...new Set(englishForms(word))].filter((form) => form !== word)
+);
+
 function stemsOf(word, endings, shortest) {
   return endings
     .filter((ending) => word.length - ending.length >= shortest && word.endsWith(ending))
@@ -60,10 +68,10 @@ function stemsOf(word, endings, shortest) {
  * they are only looked up. `isWorthTrying(stem)` can rule a stem out before its forms are made.
  */
 export function wordForms(word, language, isWorthTrying = () => true) {
-  if (language === "en") return [...new Set(englishForms(word))].filter((form) => form !== word);
-  const endings = endingsOf(language).filter((ending) => alphabetOf(ending) === alphabetOf(word));
+  if (language === "en") return otherEnglishForms(word);
+  const endings = endingsByAlphabet(language)[alphabetOf(word)];
   const shortest = language === "hi" ? SHORTEST_HINDI_STEM : SHORTEST_STEM;
-  if (!endings.length || word.length < shortest) return [];
+  if (!endings || word.length < shortest) return [];
   let stems = stemsOf(word, endings, shortest);
   if (STACKING_LANGUAGES.includes(language)) {
     stems = stems.flatMap((stem) => [stem, ...stemsOf(stem, endings, shortest + 1)]);
