@@ -4,6 +4,8 @@ import { visitTokens } from "./tokens.js";
 
 const KEPT_LABELS = 4000;
 
+const PLAIN_WORDS = /[^\s.,!?:;"()]+/g;
+
 const RESULTS = `
   SELECT wanted.key AS place, items.id, extractedText AS text, linkTitle AS title, labels
   FROM json_each(?) AS wanted
@@ -35,8 +37,14 @@ function matchedLabel(clause, labels) {
 function matchedBy(clause, row, typed) {
   if (clause.field === "tag") return matchedLabel(clause, (row.tags ??= JSON.parse(row.labels)));
   if (clause.kind === "literal" && !clause.isPrefix && !clause.isCompletion) return typed;
+  const text = row[clause.field] ?? "";
+  const word = clause.tokens[0].slice(1);
+  const isWanted = (each) => (clause.isPrefix ? each.startsWith(word) : each === word);
+  const plainly =
+    clause.tokens.length === 1 && text.toLowerCase().match(PLAIN_WORDS)?.find(isWanted);
+  if (plainly) return plainly;
   let found = null;
-  visitTokens(clause.field, row[clause.field] ?? "", (token, words) => {
+  visitTokens(clause.field, text, (token, words) => {
     if (!found && isTokenOf(clause, token)) found = words;
   });
   return found && spell(found);

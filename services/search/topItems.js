@@ -2,7 +2,7 @@ import { openLists } from "./indexLists.js";
 import { clausesCovering, keepOnly, leaders, reaches, tally } from "./tally.js";
 
 // Costs are in entries read from the index.
-const COSTS = { firstRound: 1500, checkingAnItem: 40, seekingAnItem: 1, openingAList: 100 };
+const COSTS = { firstRound: 1200, checkingAnItem: 40, seekingAnItem: 1, openingAList: 100 };
 const GROWTH = 2;
 
 const countOf = (clauses) => clauses.reduce((sum, clause) => sum + clause.count, 0);
