@@ -1,3 +1,4 @@
+import { Converter } from "opencc-js/cn2t";
 import { memoise } from "../services/search/memoise.js";
 import { serbianInLatin } from "../services/search/text/otherSpellings.js";
 import { phraseOf, splitWords } from "../services/search/text/splitWords.js";
@@ -5,6 +6,7 @@ import { phraseOf, splitWords } from "../services/search/text/splitWords.js";
 const LATIN = /^[\p{sc=Latin} ]+$/u;
 const KINDS_BY_PRECEDENCE =
   "filler label synonym narrower broader guess alternative related common".split(" ");
+const traditional = Converter({ from: "cn", to: "tw" });
 const precedenceOf = (sense) => KINDS_BY_PRECEDENCE.indexOf(sense.kind);
 
 /** An English word or label as senses name it, and as it is found in the index. */
@@ -39,7 +41,9 @@ export function createEntries() {
   const byText = new Map();
 
   function add(text, { kind, language, target, strength = 1 }) {
-    append(byText, text, [{ kind, language, target, strength }]);
+    const spellings = language === "zh" ? new Set([text, traditional(text)]) : [text];
+    for (const spelling of spellings)
+      append(byText, spelling, [{ kind, language, target, strength }]);
   }
 
   /** `[key, senses]` in key order. An accented spelling is a key only if it narrows the senses. */

@@ -1,5 +1,6 @@
 import { backwards, LONGEST_INDEXED_PREFIX, MAY_BE_RUN_TOGETHER } from "../searchIndex.js";
 import { typosAllowedIn } from "../text/typos.js";
+import { isTerm } from "../tokens.js";
 
 const MOST_LISTED_COMPLETIONS = 24;
 const LONGEST_FIRST_PART = 12;
@@ -113,4 +114,15 @@ export async function readLibraryTerms(db, { words, prefixes, near }) {
     /** About how many items have a token that starts with this one, and which tokens, if few. */
     startingWith: (token) => starting.get(token) ?? { count: 0, completions: [] }
   };
+}
+
+// Pairs are not counted in the table of terms; few items have any one of them.
+const ASSUMED_PAIR_COUNT = 50;
+
+/** About how many items match a clause; 0 only if surely none does. */
+export function countItems(library, { tokens, isPrefix }) {
+  const terms = tokens.filter(isTerm);
+  if (!terms.length) return ASSUMED_PAIR_COUNT;
+  if (!isPrefix) return Math.min(...terms.map(library.countOf));
+  return library.startingWith(tokens[0]).count;
 }

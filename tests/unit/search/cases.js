@@ -118,7 +118,7 @@ export const CASES_BY_KIND = {
   translations: [
     ...finds(tagged("dog"), "köpeği", "köpekler", "собаку", "Hunde", "chiens", "koiran", "الكلب"),
     ...finds(tagged("dog"), "σκύλος", "כלב", "कुत्ता", "কুকুর", "سگ", "anjing", "con chó", "pies"),
-    ...finds(tagged("cat"), "mačka", "мачка", "chat", "ネコ", "ねこ", "고양이가"),
+    ...finds(tagged("cat"), "mačka", "мачка", "chat", "貓", "ネコ", "ねこ", "고양이가"),
     ...[
       "泣いている犬",
       "哭泣的狗",

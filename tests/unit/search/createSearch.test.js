@@ -25,6 +25,12 @@ test("no query throws, and every result has a reason", async () => {
   );
 });
 
+test("an empty library has no results", async () => {
+  const { idsFor } = await openSearchLibrary([]);
+  for (const query of ["cat", "spongebob is", "今天不想"])
+    assert.deepEqual(await idsFor(query), []);
+});
+
 test("a query is cut at its limit", async () => {
   const { idsFor } = await openSearchLibrary([{ id: "a", tags: ["owl"] }]);
   assert.deepEqual(await idsFor(`${" ".repeat(MAX_QUERY_LENGTH - 3)}owlxyzxyz`), ["a"]);
