@@ -8,7 +8,8 @@ import {
   libraryFolder,
   removeIfPresent,
   removeWhatCanGo,
-  scratchFile
+  scratchFile,
+  shareExtensionCopies
 } from "./folders.js";
 import pace from "./pace.js";
 
@@ -86,13 +87,11 @@ async function withIncoming(uri, maxBytes, work) {
   });
 }
 
-const sharedFolders = () => Object.values(Paths.appleSharedContainers);
-
 /** iOS gives the same file both with and without "/private". */
 const plainPath = (uri) => Paths.normalize(uri).replace(/^file:\/\/(\/private)?/, "");
 
 const isOurCopy = (uri) =>
-  [Paths.cache, ...sharedFolders()].some((folder) =>
+  [Paths.cache, ...Object.values(Paths.appleSharedContainers)].some((folder) =>
     plainPath(uri).startsWith(plainPath(folder.uri).replace(/\/?$/, "/"))
   );
 
@@ -140,10 +139,6 @@ export default {
 
   async clearCaches() {
     await forgetCachedPictures();
-    // The share extension leaves its copies at the top of the container that it shares with us.
-    const sharedCopies = sharedFolders()
-      .flatMap((folder) => folder.list())
-      .filter((entry) => entry instanceof File && !entry.name.startsWith("."));
-    removeWhatCanGo([...Paths.cache.list(), ...sharedCopies]);
+    removeWhatCanGo([...Paths.cache.list(), ...shareExtensionCopies()]);
   }
 };

@@ -50,3 +50,9 @@ export function removeWhatCanGo(entries) {
 
 export const removeLeftoverCaches = () =>
   removeWhatCanGo(RESULT_FOLDERS.map((name) => new Directory(Paths.cache, name)));
+
+/** The iOS share extension leaves its copies at the top of the container that it shares with us. */
+export const shareExtensionCopies = () =>
+  Object.values(Paths.appleSharedContainers)
+    .flatMap((folder) => folder.list())
+    .filter((entry) => entry instanceof File && !entry.name.startsWith("."));

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import * as Linking from "expo-linking";
 import { getShareExtensionKey, parseShareIntent, ShareIntentModule } from "expo-share-intent";
 import { AppState, Platform } from "react-native";
-import { removeIfPresent, removeWhatCanGo } from "./folders";
+import { removeIfPresent, removeWhatCanGo, shareExtensionCopies } from "./folders";
 
 const inbox = () => new Directory(Paths.cache, "incoming");
 
@@ -21,10 +21,7 @@ function takeCopy(copy, name) {
 const fromIosFile = ({ path, fileName }) => takeCopy(new File(path), fileName);
 
 /** The iOS extension's second copies of pictures given as data, and its shares that never arrived. */
-function removeExtensionLeftovers() {
-  const entries = Object.values(Paths.appleSharedContainers).flatMap((folder) => folder.list());
-  removeWhatCanGo(entries.filter((entry) => entry instanceof File && !entry.name.startsWith(".")));
-}
+const removeExtensionLeftovers = () => removeWhatCanGo(shareExtensionCopies());
 
 // `filePath` can be the user's own file, or one copy that several files of the same name overwrote.
 function fromAndroidFile({ contentUri, filePath, fileName }, _, files) {
