@@ -3,8 +3,8 @@ import { spell } from "./text/splitWords.js";
 import { visitTokens } from "./tokens.js";
 
 const KEPT_LABELS = 4000;
-
 const PLAIN_WORDS = /[^\s.,!?:;"()]+/g;
+const LIKELY_START_LENGTH = 3;
 
 const RESULTS = `
   SELECT wanted.key AS place, items.id, extractedText AS text, linkTitle AS title, labels
@@ -12,47 +12,57 @@ const RESULTS = `
   CROSS JOIN items ON items.seq = wanted.value
   CROSS JOIN searchIndex ON searchIndex.rowid = wanted.value`;
 
-const isTokenOf = ({ tokens: [first], isPrefix }, token) =>
-  isPrefix ? token.startsWith(first) : token === first;
-
 const tokensOfLabel = memoise(KEPT_LABELS, (label) => {
   const tokens = [];
   visitTokens("tag", label, (token) => tokens.push(token));
   return tokens;
 });
 
-// Results that match a clause mostly do so by the same tag, which spares folding their other tags.
-const lastLabelOf = new WeakMap();
+/**
+ * Makes a function that gives a clause's reason for one result. Folding is the slow part, so the
+ * likely tag or word is tried before a result's tags or text are folded.
+ */
+function explainerOf(clause, words) {
+  const { field, kind, isPrefix } = clause;
+  const typed = spell(words.slice(clause.from, clause.to));
+  const [token] = clause.tokens;
+  const word = token.slice(1);
+  const matching = (wanted) => (each) => (isPrefix ? each.startsWith(wanted) : each === wanted);
+  const [isToken, isWord] = [matching(token), matching(word)];
+  const hasToken = (label) => tokensOfLabel(label).some(isToken);
+  const start = word.slice(0, LIKELY_START_LENGTH);
+  let lastLabel;
 
-function matchedLabel(clause, labels) {
-  const hasToken = (label) => tokensOfLabel(label).some((token) => isTokenOf(clause, token));
-  const likely = [lastLabelOf.get(clause), clause.tokens[0].slice(1)];
-  const label =
-    likely.find((each) => labels.includes(each) && hasToken(each)) ?? labels.find(hasToken);
-  lastLabelOf.set(clause, label);
-  return label;
-}
+  function inTags(json) {
+    if (lastLabel && json.includes(JSON.stringify(lastLabel))) return lastLabel;
+    const labels = JSON.parse(json);
+    lastLabel =
+      labels.find((label) => label.includes(start) && hasToken(label)) ?? labels.find(hasToken);
+    return lastLabel;
+  }
 
-/** The tag, or the words of the caption or title, that a clause matched. */
-function matchedBy(clause, row, typed) {
-  if (clause.field === "tag") return matchedLabel(clause, (row.tags ??= JSON.parse(row.labels)));
-  if (clause.kind === "literal" && !clause.isPrefix && !clause.isCompletion) return typed;
-  const text = row[clause.field] ?? "";
-  const word = clause.tokens[0].slice(1);
-  const isWanted = (each) => (clause.isPrefix ? each.startsWith(word) : each === word);
-  const plainly =
-    clause.tokens.length === 1 && text.toLowerCase().match(PLAIN_WORDS)?.find(isWanted);
-  if (plainly) return plainly;
-  let found = null;
-  visitTokens(clause.field, text, (token, words) => {
-    if (!found && isTokenOf(clause, token)) found = words;
-  });
-  return found && spell(found);
+  function inText(text) {
+    if (kind === "literal" && !isPrefix && !clause.isCompletion) return typed;
+    const plainly =
+      clause.tokens.length === 1 && text.toLowerCase().match(PLAIN_WORDS)?.find(isWord);
+    if (plainly) return plainly;
+    let found = null;
+    visitTokens(field, text, (each, source) => {
+      if (!found && isToken(each)) found = source;
+    });
+    return found && spell(found);
+  }
+
+  return (row) => {
+    const matched = field === "tag" ? inTags(row.labels) : inText(row[field] ?? "");
+    return { typed, matched: matched ?? typed, field, kind };
+  };
 }
 
 const closestFirst = (a, b) => b.quality - a.quality || b.to - b.from - (a.to - a.from);
 
-function reasonsFor(row, matched, { words, terms }) {
+/** The closest match of each word, in the query's order. */
+function worthTelling(matched, terms) {
   const isFillerAt = (from) => terms.some((term) => term.isFiller && term.from === from);
   const best = [];
   for (const clause of matched.sort(closestFirst)) {
@@ -60,20 +70,18 @@ function reasonsFor(row, matched, { words, terms }) {
     const overlaps = (other) => other.from < clause.to && clause.from < other.to;
     if (isTelling && !best.some(overlaps)) best.push(clause);
   }
-  return best
-    .sort((a, b) => a.from - b.from)
-    .map((clause) => {
-      const { from, to, field, kind } = clause;
-      const typed = spell(words.slice(from, to));
-      return { typed, matched: matchedBy(clause, row, typed) ?? typed, field, kind };
-    });
+  return best.sort((a, b) => a.from - b.from);
 }
 
-/** The results for these top items, each with the best match of every word that it has. */
-export async function explainResults(db, items, plan) {
+/** The results for these top items, each with the reasons why it matched. */
+export async function explainResults(db, items, { words, terms }) {
   if (!items.length) return [];
+  const explainerFor = memoise(Infinity, (clause) => explainerOf(clause, words));
   const rows = await db.all(RESULTS, [JSON.stringify(items.map((item) => item.seq))]);
   return rows
     .sort((a, b) => a.place - b.place)
-    .map((row) => ({ id: row.id, reasons: reasonsFor(row, items[row.place].matched, plan) }));
+    .map((row) => ({
+      id: row.id,
+      reasons: worthTelling(items[row.place].matched, terms).map((each) => explainerFor(each)(row))
+    }));
 }

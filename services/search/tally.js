@@ -1,5 +1,3 @@
-const COLUMNS = ["seen", "scores", "leads", "lastGroup", "isAdmitted"];
-
 // Columns indexed by seq. Making or wiping them whole would cost more than the sums, so they are
 // kept, and only the entries that the last tally touched are wiped.
 let columns = { seen: new Int32Array(0) };
@@ -7,8 +5,14 @@ let seenCount = 0;
 
 function blankColumns(size) {
   if (columns.seen.length <= size) {
-    const column = () => new Int32Array(2 * size + 1);
-    columns = Object.fromEntries(COLUMNS.map((name) => [name, column()]));
+    const length = 2 * size + 1;
+    columns = {
+      seen: new Int32Array(length),
+      scores: new Int32Array(length),
+      leads: new Int32Array(length),
+      lastGroup: new Uint16Array(length),
+      isAdmitted: new Uint8Array(length)
+    };
     seenCount = 0;
   }
   const { seen, scores, leads, lastGroup, isAdmitted } = columns;

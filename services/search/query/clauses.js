@@ -12,17 +12,10 @@ const LONGEST_LABEL_IN_WORDS = 14;
 const SHORTEST_PART = 3;
 const SHORTEST_SETTLED = { hangul: 1, thai: 2 };
 
-export const clause = ({ from, to }, field, kind, quality, tokens, more) => ({
-  from,
-  to,
-  field,
-  kind,
-  quality,
-  tokens,
-  isPrefix: false,
-  admits: ADMITS.always,
-  ...more
-});
+export function clause({ from, to }, field, kind, quality, tokens, more = {}) {
+  const { isPrefix = false, isIndirect = false, admits = ADMITS.always, points = null } = more;
+  return { from, to, field, kind, quality, tokens, isPrefix, isIndirect, admits, points, count: 0 };
+}
 
 export const inEachField = (make) => FIELDS.flatMap((field) => make(field, MARKS[field]));
 
@@ -138,14 +131,15 @@ function joinedClauses({ words, terms }) {
 }
 
 function meaningClauses(span, { target, kind, quality, admits, isInCaptions, isIndirect }) {
+  if (isIndirect) {
+    const tokens = [LABEL_MARK + target.replaceAll(" ", "")];
+    return clause(span, "tag", kind, quality, tokens, { admits, isIndirect });
+  }
   const parts = target.split(" ");
   const make = (field, discount, tokens, most = admits) =>
-    clause(span, field, kind, quality * discount, tokens, {
-      admits: Math.min(admits, most),
-      isIndirect
-    });
+    clause(span, field, kind, quality * discount, tokens, { admits: Math.min(admits, most) });
   const clauses = [make("tag", 1, [LABEL_MARK + parts.join("")])];
-  if (isIndirect) return clauses;
+
   const mark = parts.length === 1 ? MARKS.tag.word : LABEL_MARK;
   clauses.push(
     make(

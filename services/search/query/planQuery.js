@@ -9,7 +9,7 @@ import { readQuery } from "./readQuery.js";
 // How many index entries one word may spend on each kind of match.
 const MOST_ITEMS = { filler: 1000, weak: 1000, indirect: 3000 };
 // Opening a list costs one entry for each this many items in the library.
-const ITEMS_PER_LIST_COST = 1000;
+const ITEMS_PER_LIST_COST = 400;
 
 /** FTS5 merges a long prefix's lists whole before it gives any, so a few words are better named. */
 function spellOutPrefix(library, match) {
@@ -28,7 +28,9 @@ function spellOutPrefix(library, match) {
 function withoutRepeats(matches) {
   const closest = new Map();
   for (const match of matches.sort((a, b) => b.quality - a.quality)) {
-    const key = `${match.from} ${match.to} ${match.isPrefix} ${match.tokens}`;
+    const key = match.isIndirect
+      ? match
+      : `${match.from} ${match.to} ${match.isPrefix} ${match.tokens}`;
     const closer = closest.get(key);
     if (closer) closer.admits = Math.max(closer.admits, match.admits);
     else closest.set(key, match);
@@ -68,14 +70,12 @@ export async function planQuery(db, lexicon, text) {
   const proposed = clausesOf(lexicon, query);
   const forms = terms.map((term) => formsOf(term, words[term.from]));
   const spelt = terms.filter((term) => !term.isFiller && words[term.from].script === "spaced");
-  const wordsOf = (list) =>
-    list.flatMap(({ tokens }) => tokens.filter(isTerm)).map((token) => token.slice(1));
+  const wanted = words.flatMap((word, at) => [word.text, word.text + (words[at + 1]?.text ?? "")]);
+  for (const { tokens } of proposed) {
+    for (const token of tokens) if (isTerm(token)) wanted.push(token.slice(1));
+  }
   const library = await readLibraryTerms(db, {
-    words: [
-      ...wordsOf(proposed),
-      ...forms.flat(),
-      ...words.flatMap((word, at) => [word.text, word.text + (words[at + 1]?.text ?? "")])
-    ],
+    words: wanted.concat(...forms),
     prefixes: proposed.filter((each) => each.isPrefix).flatMap((each) => each.tokens),
     near: spelt.map((term) => term.text)
   });
