@@ -8,6 +8,7 @@ const MOST_USEFUL_THREADS = 8;
 
 function unlessAborted(promise, signal) {
   return new Promise((resolve, reject) => {
+    if (signal?.aborted) reject(signal.reason);
     signal?.addEventListener("abort", () => reject(signal.reason), { once: true });
     promise.then(resolve, reject);
   });
@@ -30,6 +31,8 @@ export async function createTagger({
     await worker.call("close").finally(worker.stop);
   }
 
+  const whenDownloaded = (tier, signal) => unlessAborted(store.fetchTier(tier), signal);
+
   async function openTextReader() {
     if (!closed) unreadableScripts = await worker.call("openTextReader");
   }
@@ -49,8 +52,9 @@ export async function createTagger({
 
   return {
     concurrency: 1,
+    whenDownloaded,
     async tag(request, { signal } = {}) {
-      await unlessAborted(store.fetchTier(request.tier), signal);
+      await whenDownloaded(request.tier, signal);
       if (closed) throw new Error("The tagger is closed.");
       return worker.call("tag", request, signal);
     },

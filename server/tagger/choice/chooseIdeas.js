@@ -9,6 +9,8 @@ const DETAIL = { sure: 0.65, slack: 0.1 };
 const WORTH = { who: 2, mood: 1.3, style: 0.4 };
 const BASE_INTEREST = 1;
 const LEAST_INTEREST = 0.1;
+// "Yelling" adds nothing to "screaming", and two characters this alike are one guess made twice.
+const ALIKE = { names: 0.5, others: 0.6 };
 const OVERLAP = 0.6;
 const SAME_FACET = 0.8;
 
@@ -22,12 +24,20 @@ function isSureEnough({ idea, confidence, score, features }, floor) {
   return confidence >= (idea.isName ? Math.max(floor, FLOORS.name) : floor);
 }
 
-const exclude = (a, b) => a === b || areKin(a, b) || (a.rivals !== null && a.rivals === b.rivals);
+function areAlike(a, b) {
+  if (!a.direction || !b.direction || a.idea.isName !== b.idea.isName) return false;
+  return dot(a.direction, b.direction) >= (a.idea.isName ? ALIKE.names : ALIKE.others);
+}
+
+const areRivals = (a, b) => a.rivals !== null && a.rivals === b.rivals;
+
+const isRedundant = (a, b) =>
+  a.idea === b.idea || areKin(a.idea, b.idea) || areRivals(a.idea, b.idea) || areAlike(a, b);
 
 function gainOf({ idea, confidence, interest }, chosen) {
   const alike = chosen.filter((other) => other.idea.facet === idea.facet).length;
   const worth = (WORTH[idea.facet] ?? 1) * SAME_FACET ** alike;
-  return confidence * Math.max(LEAST_INTEREST, interest) * worth;
+  return confidence ** 2 * Math.max(LEAST_INTEREST, interest) * worth;
 }
 
 // Search follows broader links, so the narrower tag is found by both words.
@@ -53,7 +63,7 @@ function pickInTurn(candidates) {
     pool.sort((a, b) => gainOf(b, chosen) - gainOf(a, chosen));
     const pick = narrowest(pool[0], pool);
     chosen.push(pick);
-    pool = pool.filter(({ idea }) => !exclude(idea, pick.idea));
+    pool = pool.filter((other) => !isRedundant(other, pick));
     discountOverlap(pool, pick);
   }
   return chosen.map(({ idea, confidence }) => ({ idea, confidence }));

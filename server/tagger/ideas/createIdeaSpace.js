@@ -1,5 +1,4 @@
 import { joined, mean, minus, unit } from "../vectors.js";
-import { promptOf } from "./prompts.js";
 import { readVectorFile } from "./vectorFile.js";
 
 /**
@@ -11,7 +10,7 @@ export function createIdeaSpace(ideas, checkpoints) {
   const points = ideas
     .filter((idea) => !idea.isTextual)
     .flatMap((idea) => {
-      const parts = files.map(({ vectorOf }) => vectorOf(promptOf(idea)));
+      const parts = files.map(({ vectorOf }) => vectorOf(idea));
       return parts.every(Boolean) ? [{ idea, vector: joined(parts) }] : [];
     });
   for (const facet of new Set(points.map(({ idea }) => idea.facet))) {

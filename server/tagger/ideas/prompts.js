@@ -9,8 +9,11 @@ const PHRASES = {
   topic: (label) => `a picture about ${label}`
 };
 
-/** The text whose vector stands for an idea. */
-export function promptOf({ facet, label, synonyms, looks }) {
-  const names = facet === "who" ? [label, ...synonyms.slice(0, 2)] : [PHRASES[facet](label)];
-  return [...names, looks].filter(Boolean).join(", ");
+/**
+ * The texts whose mean vector stands for an idea. A name also counts by itself, or its looks would
+ * let any bald man be Picard.
+ */
+export function promptsOf({ facet, label, synonyms, looks }) {
+  if (facet === "who") return [label, [label, ...synonyms.slice(0, 2), looks].join(", ")];
+  return [[PHRASES[facet](label), looks].filter(Boolean).join(", ")];
 }
