@@ -56,11 +56,15 @@ export default async function tagRoute(app, { accounts, tagger, queue }) {
     if (queue.isFull()) throw busy();
   }
 
-  async function readBody(request) {
-    await accounts.checkQuota(request.account);
+  async function outsideQueue(work) {
     if (uploads >= MAX_UPLOADS) throw busy();
     uploads++;
-    request.body = await readTagForm(request).finally(() => uploads--);
+    return work().finally(() => uploads--);
+  }
+
+  async function readBody(request) {
+    await accounts.checkQuota(request.account);
+    request.body = await outsideQueue(() => readTagForm(request));
   }
 
   async function tag(account, job, signal) {
@@ -77,6 +81,8 @@ export default async function tagRoute(app, { accounts, tagger, queue }) {
   app.post("/tag", { schema, ...hooks }, async (request, reply) => {
     const signal = whenClientLeaves(reply);
     const job = await checkedJob(request);
+    // The advanced tier may still be downloading. Waiting in the queue would stall everyone else.
+    await outsideQueue(() => tagger.whenDownloaded(job.tier, signal));
     // The queue may have filled during the upload.
     if (queue.isFull()) throw busy();
     reply.header("cache-control", "no-store");

@@ -12,7 +12,11 @@ export async function startApi(t, environment, options) {
     return canned.tagger.tag(job, { signal });
   }
   const tagger = { ...canned.tagger, concurrency: 1, tag };
-  const server = await startServer({ tagger, environment, ...options });
+  const server = await startServer({
+    environment,
+    ...options,
+    tagger: { ...tagger, ...options?.tagger }
+  });
   t.after(() => server.close());
   return { ...server, api: apiClient(server.url), jobs, setMode: (mode) => canned.set({ mode }) };
 }

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { MAX_FRAME_BYTES } from "../../../server/tagging/readTagForm.js";
 import { plainJpeg, plainPicture, tagForm } from "../../support/apiClient.js";
+import { waitUntil } from "../../support/waitUntil.js";
 import { assertRefused, startApi } from "./setUp.js";
 
 async function signedIn(t, options) {
@@ -115,6 +116,19 @@ test("a body that is cut or altered anywhere gets an answer, and never a 5xx", a
 
 test("damage that only the decoder finds is the client's fault too", async (t) => {
   const tag = () => Promise.reject(Object.assign(new Error("bad"), { code: "DAMAGED_FRAME" }));
-  const server = await signedIn(t, { tagger: { tag, concurrency: 1, close() {} } });
+  const server = await signedIn(t, { tagger: { tag } });
   assertRefused(await server.tag(), 422, "DAMAGED_FRAME");
+});
+
+test("a request that waits for the advanced model does not hold up the standard tier", async (t) => {
+  let finishDownload;
+  const whenDownloaded = async (tier) =>
+    tier === "advanced" && new Promise((resolve) => (finishDownload = resolve));
+  const server = await signedIn(t, { tagger: { whenDownloaded } });
+  const advanced = server.tag({ tier: "advanced" });
+  await waitUntil(() => finishDownload);
+
+  assert.equal((await server.tag()).status, 200);
+  finishDownload();
+  assert.equal((await advanced).body.modelTier, "advanced");
 });
