@@ -5,8 +5,10 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
+import { useColorScheme } from "react-native";
 import { Provider } from "react-redux";
 import LoadFailure from "../components/common/LoadFailure";
+import { IsDark } from "../components/common/themed";
 import Frame from "../components/shell/Frame";
 import Navigator from "../components/shell/Navigator";
 import useOpenedStore from "../components/shell/useOpenedStore";
@@ -31,13 +33,15 @@ export default function RootLayout() {
   }, [isReady]);
 
   return (
-    <Frame>
-      {isReady && refusal && <LoadFailure refusal={refusal} onRetry={retry} />}
-      {isReady && store && (
-        <Provider store={store}>
-          <Navigator />
-        </Provider>
-      )}
-    </Frame>
+    <IsDark value={useColorScheme() === "dark"}>
+      <Frame>
+        {isReady && refusal && <LoadFailure refusal={refusal} onRetry={retry} />}
+        {isReady && store && (
+          <Provider store={store}>
+            <Navigator />
+          </Provider>
+        )}
+      </Frame>
+    </IsDark>
   );
 }

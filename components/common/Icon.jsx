@@ -1,21 +1,21 @@
 import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import i18n from "../../locales/i18n";
 import { useColors } from "./themed";
 
 const POINTS_ALONG_TEXT = /^(chevron-(left|right)|send)/;
 
-export default function Icon({ name, size = 24, color = "text" }) {
-  const isMirrored = POINTS_ALONG_TEXT.test(name) && i18n.dir() === "rtl";
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={useColors()[color]}
-      style={isMirrored && styles.mirrored}
-    />
-  );
+function PointingIcon(props) {
+  const isMirrored = useTranslation().i18n.dir() === "rtl";
+  return <MaterialDesignIcons {...props} style={isMirrored && styles.mirrored} />;
 }
+
+function Icon({ name, size = 24, color = "text" }) {
+  const Glyph = POINTS_ALONG_TEXT.test(name) ? PointingIcon : MaterialDesignIcons;
+  return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />;
+}
+
+export default memo(Icon);
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,7 +1,10 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 import { PALETTES } from "../../constants/theme.js";
 
-const useSchemeName = () => (useColorScheme() === "dark" ? "dark" : "light");
+/** Read from the system once, at the root: `useColorScheme` subscribes anew at every drawing. */
+export const IsDark = createContext(false);
+
+const useSchemeName = () => (use(IsDark) ? "dark" : "light");
 
 export const useColors = () => PALETTES[useSchemeName()];
 

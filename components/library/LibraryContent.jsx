@@ -7,7 +7,6 @@ import CenteredCard from "../common/CenteredCard";
 import LoadFailure from "../common/LoadFailure";
 import PagedGrid from "../media/PagedGrid";
 import MostSent from "./MostSent";
-import ResultGrid from "./ResultGrid";
 import useResults from "./useResults";
 
 /** Results while there is a query, otherwise the newest items. */
@@ -22,8 +21,7 @@ export default function LibraryContent() {
   const isFiltered = Boolean(filter.mediaType || filter.collectionId);
 
   if (error) return <LoadFailure refusal={error} onRetry={refetch} />;
-  if (results?.items.length) return <ResultGrid {...results} />;
-  if (results || counts?.total === 0) {
+  if ((results?.items.length ?? counts?.total) === 0) {
     return (
       <CenteredCard message={t(results ? "search.noMatch" : "library.emptyFilter")}>
         {isFiltered && (
@@ -40,7 +38,9 @@ export default function LibraryContent() {
     <PagedGrid
       filter={filter}
       count={counts?.total ?? 0}
-      header={isSearching && !isFiltered ? MostSent : null}
+      results={results}
+      ListHeaderComponent={isSearching && !isFiltered && !results ? MostSent : null}
+      isBrief={isSearching}
     />
   );
 }

@@ -10,6 +10,7 @@ import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import Input from "../common/Input";
 import themed from "../common/themed";
+import SearchAhead from "./SearchAhead";
 
 export default function SearchField() {
   const { t } = useTranslation();
@@ -72,6 +73,7 @@ export default function SearchField() {
         autoCorrect={false}
         style={styles.input}
       />
+      <SearchAhead text={text} />
       {text !== "" && (
         <IconButton
           icon="close-circle"

@@ -5,17 +5,19 @@ import { useResultsQuery } from "../../store/queries";
 const FIRST_PAGE = 15;
 const GROWTH = 3;
 
+const isBlank = (query) => query.trim() === "";
+
+export const useResultPage = (query, filter, limit = FIRST_PAGE) =>
+  useResultsQuery({ query, ...filter, limit }, { skip: isBlank(query) });
+
 /** The results to show. The last ones stay until the next arrive, so the grid never blinks. */
 export default function useResults({ query, filter, isComposing }) {
   const request = JSON.stringify([query, filter]);
   const [paging, setPaging] = useState(null);
   const [shown, setShown] = useState(null);
   const limit = paging?.request === request ? paging.limit : FIRST_PAGE;
-  const hasQuery = query.trim() !== "";
-  const { currentData, error, refetch } = useResultsQuery(
-    { query, ...filter, limit },
-    { skip: !hasQuery }
-  );
+  const hasQuery = !isBlank(query);
+  const { currentData, error, refetch } = useResultPage(query, filter, limit);
 
   // A half-composed word matches nothing, which is no reason to say "No match".
   const isWorthShowing = currentData && (currentData.items.length > 0 || !isComposing);

@@ -1,10 +1,11 @@
 import { useWindowDimensions, VirtualizedList } from "react-native";
 import { COLUMNS } from "./useTileSize";
 
-const SCREENS_KEPT = 7;
+// Rows that the next keystroke replaces would only have to be torn down again.
+const SCREENS_KEPT = { usual: 7, brief: 3 };
 
 /** Rows of one height, known only by their number, so the list costs the same at any length. */
-export default function Grid({ count, rowHeight, renderRow, ...props }) {
+export default function Grid({ count, rowHeight, renderRow, isBrief, ...props }) {
   return (
     <VirtualizedList
       testID="item-grid"
@@ -16,7 +17,7 @@ export default function Grid({ count, rowHeight, renderRow, ...props }) {
       renderItem={({ index }) => renderRow(index * COLUMNS)}
       initialNumToRender={Math.ceil(useWindowDimensions().height / rowHeight)}
       maxToRenderPerBatch={4}
-      windowSize={SCREENS_KEPT}
+      windowSize={isBrief ? SCREENS_KEPT.brief : SCREENS_KEPT.usual}
       keyboardShouldPersistTaps="handled"
       {...props}
     />

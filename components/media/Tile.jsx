@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -19,6 +19,25 @@ const INSET = 5;
 // Keeps the Send target off the middle of a small tile.
 const SEND_OVERHANG = 4;
 
+// Reads its item only when pressed, so that it is not redrawn when the tile shows another.
+const SendButton = memo(function SendButton({ itemRef, size }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  return (
+    <Touchable
+      testID="tile-send"
+      aria-label={t("item.send")}
+      style={[styles.send, { top: size - TOUCH_TARGET + SEND_OVERHANG }]}
+      onPress={() => dispatch(sendFromGrid(itemRef.current))}
+    >
+      <View style={[styles.dot, styles.sendDot]}>
+        <Icon name="send" size={13} color="onScrim" />
+      </View>
+    </Touchable>
+  );
+});
+
 function Tile({ item, size, testID = "item-tile" }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,6 +49,10 @@ function Tile({ item, size, testID = "item-tile" }) {
   // Cropped to a square, a wide strip of text could not be read.
   const isBanner = item.width > BANNER_RATIO * item.height;
   const toggle = () => dispatch(toggleSelected(item.id));
+  const itemRef = useRef(item);
+  useLayoutEffect(() => {
+    itemRef.current = item;
+  }, [item]);
 
   return (
     <View style={{ width: size }}>
@@ -78,18 +101,7 @@ function Tile({ item, size, testID = "item-tile" }) {
           </View>
         )}
       </Touchable>
-      {!isSelecting && (
-        <Touchable
-          testID="tile-send"
-          aria-label={t("item.send")}
-          style={[styles.send, { top: size - TOUCH_TARGET + SEND_OVERHANG }]}
-          onPress={() => dispatch(sendFromGrid(item))}
-        >
-          <View style={[styles.dot, styles.sendDot]}>
-            <Icon name="send" size={13} color="onScrim" />
-          </View>
-        </Touchable>
-      )}
+      {!isSelecting && <SendButton itemRef={itemRef} size={size} />}
       {item.reasons && <MatchReason reasons={item.reasons} />}
     </View>
   );

@@ -15,8 +15,10 @@ export default function Navigator() {
   const { page } = useColors();
   // Draws again when the device's language changes.
   useLocales();
-  const hasSeenIntro = useSelector((state) => state.preferences.hasSeenIntro);
-  const language = useSelector(selectLanguage);
+  const preferences = useSelector((state) => state.preferences);
+  const { hasSeenIntro } = preferences;
+  // Not a selector of the store, which would ask the device for its language at every action.
+  const language = selectLanguage({ preferences });
 
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
