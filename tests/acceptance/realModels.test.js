@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { before, test } from "node:test";
 import { setUpBrowser } from "../support/browserApp.js";
-import { drawCollage, drawMeme } from "../support/drawMeme.js";
+import { drawMeme } from "../support/drawMeme.js";
 
 // The first premium request may wait for the advanced model to download.
 const MODEL_WAIT_MS = 20 * 60_000;
@@ -13,7 +13,7 @@ before(async () => {
   pictures.cat = await drawMeme("cat", "YOU SAID FIVE MINUTES");
   pictures.pizza = await drawMeme("pizza", "DIET STARTS TOMORROW");
   pictures.turkish = await drawMeme("coffee", "BUGÜN PAZARTESİ", "YİNE ÇALIŞMAK VAR");
-  pictures.busy = await drawCollage("cat", "pizza", "dog", "coffee", "frog", "crying");
+  pictures.busy = await drawMeme("breakfast", "MONDAY AT WORK", "DIET STARTS LATER");
 });
 
 /** Holds tagging back until the returned function is called, so that the spinner can be seen. */
