@@ -82,7 +82,7 @@ test("an error that quotes the request is neither logged nor sent back", async (
   async function tag({ linkTitle }) {
     throw new TypeError(`Cannot handle ${linkTitle}`, { cause: linkTitle });
   }
-  const { api, logs } = await startApi(t, {}, { tagger: { tag } });
+  const { api, logs } = await startApi(t, {}, { taggerParts: { tag } });
   const linkTitle = `${TITLE}\n    at marmalade (marmalade.js:1:1)`;
   const { status, body } = await api.tag(await api.newToken(), { linkTitle });
   assert.equal(status, 500);

@@ -4,19 +4,15 @@ import { apiClient } from "../../support/apiClient.js";
 import { startServer } from "../../support/startServer.js";
 
 /** A server with real accounts and a canned tagger that records its jobs and runs one at a time. */
-export async function startApi(t, environment, options) {
+export async function startApi(t, environment, { taggerParts, ...options } = {}) {
   const canned = createStandIn("ok");
   const jobs = [];
   function tag(job, { signal }) {
     jobs.push({ ...job, signal });
     return canned.tagger.tag(job, { signal });
   }
-  const tagger = { ...canned.tagger, concurrency: 1, tag };
-  const server = await startServer({
-    environment,
-    ...options,
-    tagger: { ...tagger, ...options?.tagger }
-  });
+  const tagger = { ...canned.tagger, concurrency: 1, tag, ...taggerParts };
+  const server = await startServer({ tagger, environment, ...options });
   t.after(() => server.close());
   return { ...server, api: apiClient(server.url), jobs, setMode: (mode) => canned.set({ mode }) };
 }

@@ -116,7 +116,7 @@ test("a body that is cut or altered anywhere gets an answer, and never a 5xx", a
 
 test("damage that only the decoder finds is the client's fault too", async (t) => {
   const tag = () => Promise.reject(Object.assign(new Error("bad"), { code: "DAMAGED_FRAME" }));
-  const server = await signedIn(t, { tagger: { tag } });
+  const server = await signedIn(t, { taggerParts: { tag } });
   assertRefused(await server.tag(), 422, "DAMAGED_FRAME");
 });
 
@@ -124,7 +124,7 @@ test("a request that waits for the advanced model does not hold up the standard 
   let finishDownload;
   const whenDownloaded = async (tier) =>
     tier === "advanced" && new Promise((resolve) => (finishDownload = resolve));
-  const server = await signedIn(t, { tagger: { whenDownloaded } });
+  const server = await signedIn(t, { taggerParts: { whenDownloaded } });
   const advanced = server.tag({ tier: "advanced" });
   await waitUntil(() => finishDownload);
 
