@@ -7,7 +7,8 @@ import useTileSize, { COLUMNS, TILE_GAP } from "./useTileSize";
 
 const onlyData = ({ data }) => ({ data });
 
-const PagedRow = memo(function PagedRow({ first, filter, found, size, height }) {
+const PagedRow = memo(function PagedRow({ first, filter, found, size, height, onDrawn }) {
+  useEffect(() => onDrawn?.(), [onDrawn]);
   const request = pageAround(first, filter);
   const { data: page = [] } = usePageQuery(request, {
     selectFromResult: onlyData,
@@ -40,11 +41,17 @@ export default function PagedGrid({ filter, count, results, ...props }) {
       count={found?.length ?? count}
       rowHeight={height}
       renderRow={(first) => (
-        <PagedRow first={first} filter={filter} found={found} size={size} height={height} />
+        <PagedRow
+          first={first}
+          filter={filter}
+          found={found}
+          size={size}
+          height={height}
+          // Not the list's onEndReached, which is lost if scrolling stops before this row is drawn.
+          onDrawn={first + COLUMNS >= found?.length ? results.showMore : undefined}
+        />
       )}
       onScroll={({ nativeEvent }) => (hasScrolled.current = nativeEvent.contentOffset.y > 0)}
-      onEndReached={results?.showMore}
-      onEndReachedThreshold={0.5}
       {...props}
     />
   );
