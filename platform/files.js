@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { copyAsync } from "expo-file-system/legacy";
 import { Image } from "expo-image";
 import { TEMPORARY_FOLDER } from "../services/library/createStorage.js";
 import { MEGABYTE } from "../services/media/bytes.js";
@@ -73,6 +74,14 @@ async function copy(source, path) {
 
 const reference = async (path) => existing(new File(...locate(path)));
 
+/** Copies another app's file on Android. */
+export async function copyContent(source, target) {
+  requireRoom(source.size);
+  await source.copy(target);
+  // `copy` asks the descriptor for its length, and a provider that streams through a pipe says 0.
+  if (!target.size) await copyAsync({ from: source.uri, to: target.uri });
+}
+
 /**
  * Android opens no handle on another app's content, so such a file is read from a copy. One past
  * `maxBytes` is not copied, since its size is all that it takes to refuse it.
@@ -80,9 +89,8 @@ const reference = async (path) => existing(new File(...locate(path)));
 async function withIncoming(uri, maxBytes, work) {
   const file = existing(new File(uri));
   if (!uri.startsWith("content:") || file.size > maxBytes) return work(file);
-  requireRoom(file.size);
   return consume(scratchFile("bin").uri, async (readable) => {
-    await file.copy(readable);
+    await copyContent(file, readable);
     return work(readable);
   });
 }

@@ -20,12 +20,20 @@ export function removeIfPresent(entry) {
   if (entry.exists) entry.delete();
 }
 
-/** A new name in the cache, for a file that lasts only as long as one `consume`. */
-export function scratchFile(extension) {
-  const folder = new Directory(Paths.cache, SCRATCH_FOLDER);
+function newNameIn(folder, ending) {
   folder.create({ idempotent: true });
-  return new File(folder, `${randomUUID()}.${extension}`);
+  return new File(folder, `${randomUUID()}${ending}`);
 }
+
+/** A new name in the cache, for a file that lasts only as long as one `consume`. */
+export const scratchFile = (extension) =>
+  newNameIn(new Directory(Paths.cache, SCRATCH_FOLDER), `.${extension}`);
+
+/** Where shared files wait for the Save sheet. */
+export const inboxFolder = () => new Directory(Paths.cache, "incoming");
+
+/** `ending` includes its dot. Only iOS needs one, to choose a video's decoder. */
+export const inboxFile = (ending = "") => newNameIn(inboxFolder(), ending);
 
 /** Runs `read` on a file in the cache, which is then removed. */
 export async function consume(uri, read) {

@@ -1,25 +1,30 @@
 // expo-file-system on a temporary folder, refusing what its Swift and Kotlin sources refuse.
+import { PathUtilities } from "../../../node_modules/expo-file-system/src/pathUtilities";
 import { fs, os, path } from "./node.js";
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), "meme-phone-"));
-const CONTENT = "content://provider/";
+const CONTENT = "content://";
+const PIPE = "content://pipe/";
 
+/** Every provider, and Android's shared storage, is the same folder. */
 export const pathOf = (uri) =>
-  uri.startsWith(CONTENT)
-    ? path.join(root, "otherApp", uri.slice(CONTENT.length))
-    : decodeURIComponent(uri.replace("file://", ""));
-
-const escape = (part) => encodeURIComponent(part).replaceAll("%2F", "/");
+  path.resolve(
+    decodeURIComponent(
+      uri
+        .replace(/^(content:\/\/[^/]+|file:\/\/\/storage)/, `${root}/otherApp`)
+        .replace("file://", "")
+    )
+  );
 
 class Entry {
-  constructor(base, ...parts) {
-    this.uri = [(base.uri ?? base).replace(/\/$/, ""), ...parts.map(escape)].join("/");
+  constructor(...parts) {
+    this.uri = PathUtilities.join(...parts).replace(/\/$/, "");
   }
   get path() {
     return pathOf(this.uri);
   }
   get name() {
-    return path.basename(this.path);
+    return PathUtilities.basename(this.uri);
   }
   get stats() {
     return fs.statSync(this.path, { throwIfNoEntry: false });
@@ -30,6 +35,10 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  constructor(...parts) {
+    super(...parts);
+    this.uri += "/";
+  }
   get exists() {
     return Boolean(this.stats?.isDirectory());
   }
@@ -72,6 +81,7 @@ export class File extends Entry {
   }
   async copy(target, { overwrite = false } = {}) {
     fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    if (this.uri.startsWith(PIPE)) target.write("");
   }
   open(mode) {
     if (this.uri.startsWith(CONTENT)) throw new Error("File handle is not supported");
@@ -99,8 +109,11 @@ export const Paths = {
   document: folder("documents"),
   cache: folder("cache"),
   appleSharedContainers: { "group.example": folder("shared") },
-  normalize: (uri) => new URL(uri).href
+  normalize: PathUtilities.normalize
 };
+
+/** From expo-file-system/legacy, which reads a stream to its end. */
+export const copyAsync = async ({ from, to }) => fs.copyFileSync(pathOf(from), pathOf(to));
 
 export function resetPhone() {
   fs.rmSync(root, { recursive: true, force: true });

@@ -10,6 +10,7 @@ import { held, writeResult } from "./fakeManipulator.js";
 import { fs, load } from "./node.js";
 
 jest.mock("expo-file-system", () => require("./fakeFileSystem.js"));
+jest.mock("expo-file-system/legacy", () => require("./fakeFileSystem.js"));
 jest.mock("expo-image-manipulator", () => require("./fakeManipulator.js"));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
@@ -66,7 +67,7 @@ function place(uri, bytes) {
 }
 
 const shared = (bytes) => ({
-  file: place(`${Paths.cache.uri}/shared.jpg`, bytes),
+  file: place(`${Paths.cache.uri}shared.jpg`, bytes),
   isTemporary: true
 });
 const bytesOf = (file) => fs.readFileSync(file.path);
@@ -78,7 +79,7 @@ test("the database is in the folder that is kept out of backups", () => {
   expect(openDatabaseAsync).toHaveBeenCalledWith(
     "library.db",
     { finalizeUnusedStatementsBeforeClosing: false },
-    `${Paths.document.uri}/library`
+    `${Paths.document.uri}library/`
   );
 });
 
@@ -102,7 +103,7 @@ test("a video's frames come from our copy, whose extension is right", async () =
   const { item } = await library.save(shared(videoFixture("five-minutes.mp4")));
   await library.withFrames(item, async (frames) => expect(frames).toHaveLength(3));
 
-  const uri = `${Paths.document.uri}/library/${item.localPath}`;
+  const uri = `${Paths.document.uri}library/${item.localPath}`;
   expect(uri).toMatch(/\.mp4$/);
   expect(getThumbnailAsync.mock.calls).toEqual(
     [0, 0, 149950, 299900].map((time) => [uri, { time, quality: 1 }])
@@ -127,12 +128,18 @@ test.each([
 
 test("another app's content is saved, and a file that is not our copy is never deleted", async () => {
   const content = place("content://provider/a.png", await numberedPicture(1));
-  const own = place(`${Paths.cache.uri}/../otherApp/b.png`, await numberedPicture(2));
+  const own = place(`${Paths.cache.uri}../otherApp/b.png`, await numberedPicture(2));
   const { savedIds } = await library.saveMany(
     [content, own].map((file) => ({ file, isTemporary: true }))
   );
   const saved = (await library.getItems(savedIds)).flatMap(filesOf);
   expect(everyFile()).toEqual([...saved.sort(), "otherApp/a.png", "otherApp/b.png"]);
+});
+
+test("content that comes through a pipe is saved whole", async () => {
+  const bytes = await numberedPicture(1);
+  const { item } = await library.save({ file: place("content://pipe/a", bytes) });
+  expect(bytesOf(await device.files.reference(item.localPath))).toEqual(bytes);
 });
 
 test("a nearly full phone refuses the save and keeps no part of it", async () => {
