@@ -1,33 +1,65 @@
-// Makes every share on Android wait in expo-share-intent until platform/listenForShares.js asks.
-const { withMainActivity } = require("expo/config-plugins");
+// Makes MainActivity pass every share through ShareHandover.kt.
+const { copyFile, mkdir, readFile } = require("node:fs/promises");
+const { dirname, join } = require("node:path");
+const { withDangerousMod, withMainActivity } = require("expo/config-plugins");
 const { applyEdits, insertAbove } = require("./editSource.cjs");
 
-// The intent is copied, because the module may still be holding the original for us.
-const FORGET_OLD_SHARE = `    // Android hands the first intent back after a restore or a launch from Recents.
-    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
-    if (intent.type != null && (isFromRecents || savedInstanceState != null)) {
-      setIntent(android.content.Intent(intent).setType(null))
-    }`;
+const HANDOVER = "ShareHandover.kt";
 
-// Left to itself the module copies on the main thread, where a throw is fatal, and reports the share
-// whether or not anything listens. onResume always follows, and makes the app ask.
+const PARK_FIRST_SHARE = "    sharehandover.parkFirstShare(this, savedInstanceState)";
+
+// onResume always follows, and makes platform/listenForShares.js ask.
 const PARK_NEW_SHARE = `  override fun onNewIntent(intent: android.content.Intent) {
     if (intent.type != null) {
-      expo.modules.shareintent.ExpoShareIntentSingleton.intent = intent
+      sharehandover.parkShare(intent)
     } else {
       super.onNewIntent(intent)
     }
   }
 `;
 
-const editActivity = (source) =>
-  applyEdits(source, [
-    insertAbove(/super\.onCreate\(/, "forget-old-share", FORGET_OLD_SHARE),
-    insertAbove(/override fun onCreate\(savedInstanceState: /, "park-new-share", PARK_NEW_SHARE)
+/** What the handover relies on in expo-share-intent's Kotlin, which is not edited. */
+const RELIED_ON = {
+  "ExpoShareIntentSingleton.kt": ["var intent: Intent?"],
+  "ExpoShareIntentReactActivityLifecycleListener.kt": ["if (activity?.intent?.type != null) {"],
+  "ExpoShareIntentModule.kt": [
+    "handleShareIntent(ExpoShareIntentSingleton.intent!!)",
+    'startsWith("text/plain")',
+    '"text" to intent.getStringExtra(Intent.EXTRA_TEXT)'
+  ]
+};
+
+async function checkModule(moduleRoot) {
+  const folder = join(moduleRoot, "android/src/main/java/expo/modules/shareintent");
+  for (const [name, lines] of Object.entries(RELIED_ON)) {
+    const source = await readFile(join(folder, name), "utf8");
+    const missing = lines.find((line) => !source.includes(line));
+    if (missing) throw new Error(`${HANDOVER} needs "${missing}" in expo-share-intent's ${name}`);
+  }
+}
+
+const withHandover = (config) =>
+  withDangerousMod(config, [
+    "android",
+    async (mod) => {
+      const { platformProjectRoot, projectRoot } = mod.modRequest;
+      await checkModule(
+        dirname(require.resolve("expo-share-intent/package.json", { paths: [projectRoot] }))
+      );
+      const folder = join(platformProjectRoot, "app/src/main/java/sharehandover");
+      await mkdir(folder, { recursive: true });
+      await copyFile(require.resolve(`./${HANDOVER}`), join(folder, HANDOVER));
+      return mod;
+    }
   ]);
 
-module.exports = (config) =>
+const withCallsInActivity = (config) =>
   withMainActivity(config, (mod) => {
-    mod.modResults.contents = editActivity(mod.modResults.contents);
+    mod.modResults.contents = applyEdits(mod.modResults.contents, [
+      insertAbove(/super\.onCreate\(/, "park-first-share", PARK_FIRST_SHARE),
+      insertAbove(/override fun onCreate\(savedInstanceState: /, "park-new-share", PARK_NEW_SHARE)
+    ]);
     return mod;
   });
+
+module.exports = (config) => withHandover(withCallsInActivity(config));
