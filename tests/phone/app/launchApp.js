@@ -115,15 +115,18 @@ export function placeFile(folder, name, bytes) {
   return file;
 }
 
-/** Hands the app a share as the module's Swift (a JSON string) or Kotlin (a map) does. */
+/** Hands the app a share as the module's Swift does, or as plugins/ShareHandover.kt does. */
 export function deliverShare(value) {
   const [, onChange] = ShareIntentModule.addListener.mock.calls.findLast(
     ([name]) => name === "onChange"
   );
-  act(() => onChange({ value: Platform.OS === "ios" ? JSON.stringify(value) : value }));
+  const json = JSON.stringify(value);
+  act(() => onChange({ value: Platform.OS === "ios" ? json : { text: `\n${json}` } }));
 }
 
-/** Leaves the module's copy of a picture where each platform does, and shares it. */
+let sharedCount = 0;
+
+/** Shares a picture from the iOS extension's folder, or from another Android app. */
 export function sharePicture({ name, mimeType, buffer }) {
   if (Platform.OS === "ios") {
     const copy = placeFile(Paths.appleSharedContainers["group.example"], name, buffer);
@@ -132,19 +135,15 @@ export function sharePicture({ name, mimeType, buffer }) {
       files: [{ path: copy.uri, fileName: name, mimeType, thumbnail: null }]
     });
   }
-  const filePath = placeFile(Paths.cache, name, buffer).path;
-  // The module's single-file list really does end with a stray pair.
-  return deliverShare({
-    files: [
-      { contentUri: "content://provider/1", filePath, fileName: name, mimeType },
-      ["type", "file"]
-    ]
-  });
+  const address = `content://provider/${++sharedCount}`;
+  new File(address).write(buffer);
+  return deliverShare({ type: mimeType, addresses: [address] });
 }
 
 export const strayFiles = () =>
   fs
     .readdirSync(phoneRoot.path, { recursive: true })
+    .filter((name) => !name.startsWith("otherApp"))
     .filter((name) => fs.statSync(path.join(phoneRoot.path, name)).isFile());
 
 export const backendUrl = () => server.url;
