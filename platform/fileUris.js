@@ -2,3 +2,6 @@
 export const createUri = (file) => file.uri ?? file;
 
 export function releaseUri() {}
+
+/** Phones load pictures off the interface's thread, so there is nothing to gain. */
+export function preloadPicture() {}

@@ -4,7 +4,8 @@ import { attempt } from "./notice";
 import { readAgain } from "./queries";
 import { sendItem } from "./sending";
 
-const initialState = { query: "", isComposing: false, isSearching: false, filter: {} };
+// `typed` is the text in the field, and becomes the `query` when the debounce ends.
+const initialState = { typed: "", query: "", isComposing: false, isSearching: false, filter: {} };
 
 /** What Library is showing. It stays out of the address, which a browser would send to the server. */
 const browsing = createSlice({
@@ -14,12 +15,19 @@ const browsing = createSlice({
     beginSearch(state) {
       state.isSearching = true;
     },
-    setQuery: {
-      prepare: (query, { isComposing = false } = {}) => ({ payload: { query, isComposing } }),
-      reducer: (state, { payload }) => ({ ...state, ...payload })
+    setTyped: (state, { payload }) => ({ ...state, typed: payload, isSearching: true }),
+    endDebounce(state, { payload: { isComposing } }) {
+      Object.assign(state, { query: state.typed, isComposing });
     },
+    setQuery: (state, { payload }) => ({
+      ...state,
+      typed: payload,
+      query: payload,
+      isComposing: false
+    }),
     searchEverythingFor: (_, { payload }) => ({
       ...initialState,
+      typed: payload,
       query: payload,
       isSearching: true
     }),
@@ -36,6 +44,8 @@ const browsing = createSlice({
 
 export const {
   beginSearch,
+  setTyped,
+  endDebounce,
   setQuery,
   searchEverythingFor,
   endSearch,

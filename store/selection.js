@@ -13,6 +13,3 @@ const selection = createSlice({
 
 export const { toggleSelected, clearSelection } = selection.actions;
 export default selection;
-
-export const selectIsSelecting = (state) => state.selection.length > 0;
-export const selectIsSelected = (id) => (state) => state.selection.includes(id);

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from "react";
 import { useDispatch } from "react-redux";
-import { createUri, releaseUri } from "../platform/fileUris";
+import { createUri, preloadPicture, releaseUri } from "../platform/fileUris";
 
 // Several screens' worth, so that a picture that moves within the grid never blinks.
 const MOST_KEPT = 400;
@@ -15,7 +15,7 @@ function forgetUnused() {
   }
 }
 
-const hold =
+const open =
   (path) =>
   (_dispatch, _getState, { device }) => {
     const entry = entries.get(path) ?? { users: 0 };
@@ -24,13 +24,21 @@ const hold =
       (file) => (entry.uri = createUri(file)),
       () => null
     );
-    entry.users++;
     // Moves it to the end, which is forgotten last.
     entries.delete(path);
     entries.set(path, entry);
     forgetUnused();
     return entry;
   };
+
+const ahead = {};
+
+/** Loads pictures that are about to be shown, so that their first drawing has them. */
+export const openAhead = (paths) => (dispatch) => {
+  ahead.pictures = paths
+    .filter(Boolean)
+    .map((path) => dispatch(open(path)).opened.then((uri) => uri && preloadPicture(uri)));
+};
 
 /** The address of a library file, once it is open. */
 export default function useFileUri(path) {
@@ -40,7 +48,8 @@ export default function useFileUri(path) {
 
   useEffect(() => {
     if (!path) return undefined;
-    const entry = dispatch(hold(path));
+    const entry = dispatch(open(path));
+    entry.users++;
     if (!uri) entry.opened.then(redraw);
     return () => entry.users--;
   }, [dispatch, path, uri]);

@@ -13,7 +13,7 @@ import IconButton from "../common/IconButton";
 import Label from "../common/Label";
 import themed, { useColors } from "../common/themed";
 import Touchable from "../common/Touchable";
-import Thumbnail from "../media/Thumbnail";
+import Thumbnail, { thumbnailFrame } from "../media/Thumbnail";
 
 /** Rename and Delete are behind a swipe, and behind the options button for those who cannot swipe. */
 export default function CollectionRow({ collection, onRename, onDelete }) {
@@ -82,9 +82,11 @@ export default function CollectionRow({ collection, onRename, onDelete }) {
                 isSwiped ? undefined : router.navigate(`/collection/${collection.id}`)
               }
             >
-              <Thumbnail path={collection.coverThumbPath} size={84} radius={RADIUS.card}>
-                <Icon name="folder-heart-outline" color="softText" />
-              </Thumbnail>
+              <View style={styles.cover}>
+                <Thumbnail path={collection.coverThumbPath}>
+                  <Icon name="folder-heart-outline" color="softText" />
+                </Thumbnail>
+              </View>
               <View style={styles.words}>
                 <Label kind="strong" numberOfLines={2}>
                   {collection.name}
@@ -118,6 +120,7 @@ const useStyles = themed((colors) =>
       backgroundColor: colors.page
     },
     album: { flex: 1, flexDirection: "row", alignItems: "center", gap: 16 },
+    cover: thumbnailFrame(colors, 84, RADIUS.card),
     words: { flex: 1 },
     actions: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: 12 },
     action: { width: 56, height: 56, borderRadius: RADIUS.sheet, backgroundColor: colors.primary },

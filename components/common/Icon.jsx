@@ -6,14 +6,14 @@ import { useColors } from "./themed";
 
 const POINTS_ALONG_TEXT = /^(chevron-(left|right)|send)/;
 
-function PointingIcon(props) {
+function PointingIcon({ style, ...props }) {
   const isMirrored = useTranslation().i18n.dir() === "rtl";
-  return <MaterialDesignIcons {...props} style={isMirrored && styles.mirrored} />;
+  return <MaterialDesignIcons {...props} style={[style, isMirrored && styles.mirrored]} />;
 }
 
-function Icon({ name, size = 24, color = "text" }) {
+function Icon({ name, size = 24, color = "text", style }) {
   const Glyph = POINTS_ALONG_TEXT.test(name) ? PointingIcon : MaterialDesignIcons;
-  return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} />;
+  return <Glyph aria-hidden name={name} size={size} color={useColors()[color]} style={style} />;
 }
 
 export default memo(Icon);

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
 import { setFilter } from "../../store/browsing";
 import { pageAround, useCountsQuery, usePageQuery } from "../../store/queries";
+import { selectIsRunning } from "../../store/tasks";
 import Button from "../common/Button";
 import CenteredCard from "../common/CenteredCard";
 import LoadFailure from "../common/LoadFailure";
@@ -9,15 +10,19 @@ import PagedGrid from "../media/PagedGrid";
 import MostSent from "./MostSent";
 import useResults from "./useResults";
 
+const nothing = () => ({});
+
 /** Results while there is a query, otherwise the newest items. */
 export default function LibraryContent() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { query, filter, isComposing, isSearching } = useSelector((state) => state.browsing);
+  const filter = useSelector((state) => state.browsing.filter);
+  const isSearching = useSelector((state) => state.browsing.isSearching);
+  const isImporting = useSelector(selectIsRunning("import"));
   const { data: counts } = useCountsQuery(filter);
-  const { results, error, refetch } = useResults({ query, filter, isComposing });
+  const { results, error, refetch } = useResults();
   // Held during a search too, so that clearing the field shows the grid at once.
-  usePageQuery(pageAround(0, filter), { selectFromResult: () => ({}) });
+  usePageQuery(pageAround(0, filter), { selectFromResult: nothing });
   const isFiltered = Boolean(filter.mediaType || filter.collectionId);
 
   if (error) return <LoadFailure refusal={error} onRetry={refetch} />;
@@ -40,7 +45,7 @@ export default function LibraryContent() {
       count={counts?.total ?? 0}
       results={results}
       ListHeaderComponent={isSearching && !isFiltered && !results ? MostSent : null}
-      isBrief={isSearching}
+      isChanging={isSearching || isImporting}
     />
   );
 }

@@ -5,52 +5,36 @@ import { useDispatch, useSelector } from "react-redux";
 import { SEARCH_DEBOUNCE_MS } from "../../constants/limits.js";
 import { RADIUS } from "../../constants/theme.js";
 import listenForComposition from "../../platform/listenForComposition";
-import { beginSearch, rememberSearch, setQuery } from "../../store/browsing";
+import { beginSearch, endDebounce, rememberSearch, setQuery, setTyped } from "../../store/browsing";
 import Icon from "../common/Icon";
 import IconButton from "../common/IconButton";
 import Input from "../common/Input";
 import themed from "../common/themed";
-import SearchAhead from "./SearchAhead";
 
 export default function SearchField() {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
   const field = useRef(null);
-  const query = useSelector((state) => state.browsing.query);
+  const text = useSelector((state) => state.browsing.typed);
   const isSearching = useSelector((state) => state.browsing.isSearching);
-  // What has been typed since the query last changed.
-  const [draft, setDraft] = useState(null);
   const [isComposing, setIsComposing] = useState(false);
-  const text = draft ?? query;
-
-  if (!isSearching && draft !== null) setDraft(null);
 
   useEffect(
     () =>
       listenForComposition(field.current, (composing, typed) => {
         setIsComposing(composing);
-        setDraft(typed);
+        dispatch(setTyped(typed));
       }),
-    []
+    [dispatch]
   );
 
   useEffect(() => {
-    if (draft === null) return undefined;
-    const timer = setTimeout(() => {
-      dispatch(setQuery(draft, { isComposing }));
-      setDraft((latest) => (latest === draft ? null : latest));
-    }, SEARCH_DEBOUNCE_MS);
+    const timer = setTimeout(() => dispatch(endDebounce({ isComposing })), SEARCH_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [draft, isComposing, dispatch]);
-
-  function type(typed) {
-    if (!isSearching) dispatch(beginSearch());
-    setDraft(typed);
-  }
+  }, [text, isComposing, dispatch]);
 
   function clear() {
-    setDraft(null);
     dispatch(setQuery(""));
     field.current.focus();
   }
@@ -64,7 +48,7 @@ export default function SearchField() {
         aria-label={t("search.label")}
         placeholder={t(isSearching ? "search.label" : "search.placeholder")}
         value={text}
-        onChangeText={type}
+        onChangeText={(typed) => dispatch(setTyped(typed))}
         onFocus={() => dispatch(beginSearch())}
         onSubmitEditing={() => dispatch(rememberSearch(text))}
         enterKeyHint="search"
@@ -73,7 +57,6 @@ export default function SearchField() {
         autoCorrect={false}
         style={styles.input}
       />
-      <SearchAhead text={text} />
       {text !== "" && (
         <IconButton
           icon="close-circle"

@@ -1,4 +1,4 @@
-import { useDeferredValue } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -9,13 +9,11 @@ import Chip from "../common/Chip";
 import ChipRow from "../common/ChipRow";
 import IconButton from "../common/IconButton";
 import Label from "../common/Label";
+import useAfterPaint from "../common/useAfterPaint";
 
-/** Tags that complete the word being typed or, for an empty field, recent searches. */
-export default function SearchHints() {
+const Hints = memo(function Hints({ query }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  // Deferred, so that results are looked up and drawn first.
-  const query = useDeferredValue(useSelector((state) => state.browsing.query));
   const isEmpty = query.trim() === "";
   const { data: recent = [] } = useRecentSearchesQuery();
   const { data: suggestions = [] } = useSuggestionsQuery(query);
@@ -50,6 +48,12 @@ export default function SearchHints() {
       )}
     </ChipRow>
   );
+});
+
+/** Tags that complete the word being typed or, for an empty field, recent searches. */
+export default function SearchHints() {
+  // Results are drawn first.
+  return <Hints query={useAfterPaint(useSelector((state) => state.browsing.query))} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,26 +1,21 @@
-import { StyleSheet, View } from "react-native";
 import StillPicture from "../../platform/StillPicture";
 import useFileUri from "../../store/useFileUri";
-import themed from "../common/themed";
 
-/** A square picture from the library; without one, its children. */
-export default function Thumbnail({ path, size, radius, fit = "cover", children }) {
-  const styles = useStyles();
+/** The style of the view that holds a thumbnail. Its hairline gives a white picture an edge. */
+export const thumbnailFrame = (colors, size, radius) => ({
+  width: size,
+  height: size,
+  alignItems: "center",
+  justifyContent: "center",
+  overflow: "hidden",
+  borderWidth: 1,
+  borderColor: colors.rule,
+  borderRadius: radius,
+  backgroundColor: colors.chip
+});
+
+/** A picture from the library that fills its frame; without one, its children. */
+export default function Thumbnail({ path, fit = "cover", children }) {
   const uri = useFileUri(path);
-  return (
-    <View style={[styles.frame, { width: size, height: size, borderRadius: radius }]}>
-      {path ? uri && <StillPicture uri={uri} fit={fit} /> : children}
-    </View>
-  );
+  return path ? uri && <StillPicture uri={uri} fit={fit} /> : children;
 }
-
-const useStyles = themed((colors) =>
-  StyleSheet.create({
-    frame: {
-      alignItems: "center",
-      justifyContent: "center",
-      overflow: "hidden",
-      backgroundColor: colors.chip
-    }
-  })
-);
