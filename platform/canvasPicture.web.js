@@ -1,7 +1,17 @@
 import { wholeOf } from "../services/media/geometry.js";
 
-/** Anything that a canvas can draw, as the picture that services/media/stills.js describes. */
-export default function canvasPicture(image, { width, height }, close) {
+/**
+ * Anything that a canvas can draw, as the picture that services/media/stills.js describes.
+ * `decoded` is the image's own size, where that is less than the picture's.
+ */
+export default function canvasPicture(
+  image,
+  { width, height },
+  close,
+  decoded = { width, height }
+) {
+  const [across, down] = [decoded.width / width, decoded.height / height];
+
   function draw(region, size, backdrop) {
     const canvas = Object.assign(document.createElement("canvas"), size);
     const context = canvas.getContext("2d", { willReadFrequently: true });
@@ -10,7 +20,12 @@ export default function canvasPicture(image, { width, height }, close) {
       context.fillRect(0, 0, size.width, size.height);
     }
     context.imageSmoothingQuality = "medium";
-    const from = [region.left, region.top, region.width, region.height];
+    const from = [
+      region.left * across,
+      region.top * down,
+      region.width * across,
+      region.height * down
+    ];
     context.drawImage(image, ...from, 0, 0, size.width, size.height);
     return context;
   }

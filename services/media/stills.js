@@ -1,10 +1,17 @@
 import { FRAME_JPEG_QUALITY, FRAME_LONG_EDGE } from "../../constants/limits.js";
 import { FORMATS } from "./formats.js";
-import { fitWithin, frameIndexAt, slicesOf, thumbnailView, wholeOf } from "./geometry.js";
+import {
+  fitWithin,
+  frameIndexAt,
+  slicesOf,
+  THUMBNAIL_SHORT_EDGE,
+  thumbnailView,
+  wholeOf
+} from "./geometry.js";
 import { chooseBackdrop, contrastOf } from "./pixels.js";
 
 // Chooses the stills that stand for a file. The device only decodes and encodes:
-//   media    { reference, format, mediaType, durationSec? }
+//   media    { reference, format, mediaType, width?, height?, durationSec? }
 //   picture  { width, height, pixels(size) -> RGBA, jpeg({ region, size, quality, backdrop }), close() }
 // A picture is upright, and its JPEGs carry no metadata.
 
@@ -26,8 +33,12 @@ const START_MIDDLE_END = [
   [1, 0.9, 0.8]
 ];
 
-/** Any media as `{ frameCount, frameAt(position) -> picture, close() }`. */
-async function openClip({ pictures, videos }, { reference, format, mediaType, durationSec }) {
+/**
+ * Any media as `{ frameCount, frameAt(position) -> picture, close() }`. No still taken from it has
+ * a short edge over `shortEdge`, so a device may decode no more detail than that.
+ */
+async function openClip({ pictures, videos }, media, shortEdge) {
+  const { reference, format, mediaType, durationSec, width, height } = media;
   if (mediaType === "video") {
     const video = await videos.open(reference, format);
     const lastSecond = Math.max(0, durationSec - END_MARGIN_SECONDS);
@@ -36,7 +47,8 @@ async function openClip({ pictures, videos }, { reference, format, mediaType, du
   }
   const animation = mediaType === "gif" && (await pictures.openAnimation(reference, format));
   if (!animation) {
-    return { frameCount: 1, frameAt: () => pictures.open(reference, format), close() {} };
+    const frameAt = () => pictures.open(reference, format, { width, height, shortEdge });
+    return { frameCount: 1, frameAt, close() {} };
   }
   const frameAt = (position) => animation.frame(frameIndexAt(position, animation.frameCount));
   return { frameCount: animation.frameCount, frameAt, close: animation.close };
@@ -78,8 +90,10 @@ async function withVisibleFrame(clip, { format }, positions, work) {
   return withVisibleFrame(clip, { format }, [best.position], work);
 }
 
-const withCover = (device, media, work) =>
-  using(openClip(device, media), (clip) => withVisibleFrame(clip, media, COVER_POSITIONS, work));
+const withCover = (device, media, shortEdge, work) =>
+  using(openClip(device, media, shortEdge), (clip) =>
+    withVisibleFrame(clip, media, COVER_POSITIONS, work)
+  );
 
 function encode(picture, backdrop, region, longEdge, quality) {
   return picture.jpeg({ region, size: fitWithin(region, longEdge), quality, backdrop });
@@ -90,7 +104,7 @@ const encodeFrame = (picture, backdrop, region = wholeOf(picture)) =>
 
 /** `{ thumbnail, width, height, backdrop }`: JPEG bytes, and the media's upright size. */
 export const makeThumbnail = (device, media) =>
-  withCover(device, media, async (picture, backdrop) => ({
+  withCover(device, media, THUMBNAIL_SHORT_EDGE, async (picture, backdrop) => ({
     thumbnail: await picture.jpeg({
       ...thumbnailView(picture),
       quality: THUMBNAIL_QUALITY,
@@ -103,7 +117,7 @@ export const makeThumbnail = (device, media) =>
 
 /** One good JPEG of any media, for places that take nothing else. */
 export const makeStill = (device, media) =>
-  withCover(device, media, (picture, backdrop) =>
+  withCover(device, media, COPY_LONG_EDGE, (picture, backdrop) =>
     encode(picture, backdrop, wholeOf(picture), COPY_LONG_EDGE, COPY_QUALITY)
   );
 
@@ -115,7 +129,7 @@ async function encodeSlices(picture, backdrop) {
 
 /** The one to three JPEGs that are sent for tagging. */
 export const makeFrames = (device, media) =>
-  using(openClip(device, media), async (clip) => {
+  using(openClip(device, media, FRAME_LONG_EDGE), async (clip) => {
     if (clip.frameCount === 1) return withVisibleFrame(clip, media, [0], encodeSlices);
     const frames = [];
     for (const positions of START_MIDDLE_END) {

@@ -86,6 +86,43 @@ test("a video that starts black gives its start, middle and end", async (t) => {
   assert.equal((await save(page, videoFixture("five-minutes.mp4"))).item.durationSec, 300);
 });
 
+test("a large photo, decoded small, is upright in every orientation", async (t) => {
+  const page = await openPage(t);
+  const redCornerByOrientation = [
+    [0, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1],
+    [0, 0],
+    [1, 0],
+    [1, 1],
+    [0, 1]
+  ];
+  for (const [index, corner] of redCornerByOrientation.entries()) {
+    const orientation = index + 1;
+    const photo = drawing(2803, 2101, "blue", ["red", 0, 0, 700, 700]).withMetadata({
+      orientation
+    });
+    const { item, thumbnail, frames } = await save(page, await photo.jpeg().toBuffer());
+    const at = corner.map((side) => 0.1 + 0.8 * side);
+    const colours = [thumbnail, ...frames].flatMap((still) => [
+      colourAt(still, ...at),
+      colourAt(still)
+    ]);
+    assert.deepEqual(
+      [orientation, item.width, item.height, ...(await Promise.all(colours))],
+      [
+        orientation,
+        ...(orientation > 4 ? [2101, 2803] : [2803, 2101]),
+        "red",
+        "blue",
+        "red",
+        "blue"
+      ]
+    );
+  }
+});
+
 test("a real decoder reads the BMPs that phones make", async (t) => {
   const [width, height] = [41, 40];
   const rgba = await drawing(width, height, null, ["red", 0, 0, 20, 20]).raw().toBuffer();
