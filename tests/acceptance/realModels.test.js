@@ -16,14 +16,6 @@ before(async () => {
   pictures.busy = await drawMeme("breakfast", "MONDAY AT WORK", "DIET STARTS LATER");
 });
 
-/** Holds tagging back until the returned function is called, so that the spinner can be seen. */
-async function holdTagging(page) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route("**/tag", (route) => released.then(() => route.continue()));
-  return release;
-}
-
 async function saveBusyPicture(t) {
   const app = await rig.install(t);
   await app.importFiles(pictures.busy);
@@ -37,7 +29,7 @@ test("1. a shared photo comes first with a spinner, then has 1 to 5 tags", async
   await app.importFiles(pictures.pizza);
   await app.untilTagged(1);
 
-  const release = await holdTagging(app.page);
+  const release = await app.holdTagging();
   await app.share({ files: [pictures.cat] });
   await app.untilCount("item-tile", 2);
   await app.tiles.first().getByTestId("tagging-spinner").waitFor();

@@ -8,14 +8,14 @@ const rig = setUpBrowser();
 
 test("4. a GIF saved offline is pending, and is tagged once the connection returns", async (t) => {
   const app = await rig.install(t);
-  await app.page.context().setOffline(true);
+  await app.goOffline();
   await app.share({ files: [await drawGif("cat", "dog")] });
   await app.byId("badge-gif").waitFor();
   await app.openTile();
   await app.text(/^Waiting to be tagged/).waitFor();
   assert.deepEqual(await app.tags(), []);
 
-  await app.page.context().setOffline(false);
+  await app.goOnline();
   await app.untilCount("tag-chip", 5);
 });
 
@@ -35,7 +35,7 @@ test("5. deleting a collection keeps its items", async (t) => {
   await app.untilCount("collection-row", 0);
 
   await app.openTab("Library");
-  assert.equal(await app.tiles.count(), 2);
+  await app.untilCount("item-tile", 2);
   assert.equal(await app.role("checkbox", "work").count(), 0);
 });
 
@@ -82,16 +82,19 @@ test("11. after three failed attempts the item is failed, and Retag is offered",
   const app = await rig.install(t, { beforeLoad: (page) => page.clock.install() });
   const attempts = [];
   app.page.on("response", (reply) => reply.url().endsWith("/tag") && attempts.push(reply.status()));
-  const nextAttempt = () => app.page.waitForResponse("**/tag");
 
-  await Promise.all([nextAttempt(), app.importFiles(await drawMeme("crying"))]);
+  let release = await app.holdTagging();
+  await app.importFiles(await drawMeme("crying"));
   await app.openTile();
   for (const waitMs of TAG_BACKOFF_MS.slice(0, 2)) {
-    // Lets the failure be stored and shown before time jumps.
-    await app.page.waitForTimeout(1000);
+    // Only after "Tagging" does "Waiting" mean that the failure is stored, and that time may jump.
+    await app.text("Tagging").waitFor();
+    release();
     await app.text(/^Waiting to be tagged/).waitFor();
-    await Promise.all([nextAttempt(), app.page.clock.fastForward(waitMs)]);
+    release = await app.holdTagging();
+    await app.page.clock.fastForward(waitMs);
   }
+  release();
   await app.text("Tagging failed").waitFor();
   assert.deepEqual(attempts, [500, 500, 500]);
 

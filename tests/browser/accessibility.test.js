@@ -8,8 +8,15 @@ const rig = setUpBrowser();
 
 async function findFaults() {
   // Text that is fading in or out has too little contrast for a moment.
-  do await new Promise((resolve) => setTimeout(resolve, 400));
-  while (document.querySelector('[data-testid="notice"]'));
+  let hasChanged;
+  const changes = new MutationObserver(() => (hasChanged = true));
+  changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+  do {
+    hasChanged = false;
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    await new Promise(requestAnimationFrame);
+  } while (hasChanged || document.querySelector('[data-testid="notice"]'));
+  changes.disconnect();
   const { violations } = await globalThis.axe.run();
   const faults = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")

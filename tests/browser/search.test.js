@@ -36,7 +36,7 @@ async function untilResults(app, query, count) {
 
 test("finds by tag, text, translation and emoji with no connection, and says why", async (t) => {
   const app = await installWithPets(t);
-  await app.page.context().setOffline(true);
+  await app.goOffline();
 
   await untilResults(app, "köpek", 1);
   assert.deepEqual(await reasons(app), ["Matched tag: dog"]);
@@ -94,14 +94,14 @@ test("a tag chip searches for its tag, and edits to tags reach the results", asy
 
 test("results update as tags arrive", async (t) => {
   const app = await rig.install(t);
-  await app.page.context().setOffline(true);
+  await app.goOffline();
   await app.importFiles(await drawMeme("frog"));
   await app.untilCount("item-tile", 1);
   await app.search("frog");
   await app.text("No match — try another word").waitFor();
 
   replyWith(["frog"]);
-  await app.page.context().setOffline(false);
+  await app.goOnline();
   await app.untilCount("match-reason", 1);
 });
 
@@ -112,17 +112,40 @@ test("results page past the first screen, newest first", async (t) => {
   await app.untilTagged(1);
   replyWith(["frog"]);
   await app.importFiles(...(await drawMany(50)));
-  await app.text("Saved: 50").waitFor({ timeout: 120_000 });
+  await app.tiles.nth(50).waitFor({ timeout: 120_000 });
   await app.untilTagged(51);
 
   await app.search("frog");
   await app.byId("match-reason").first().waitFor();
   const oldest = app.role("button", "Photo: the oldest");
   assert.equal(await oldest.count(), 0);
+  // One leap, with no scrolling after it: the last row is drawn only when the list is at rest.
+  const grid = await app.byId("item-grid").elementHandle();
+  const { height } = await app.tiles.first().boundingBox();
+  await grid.evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await app.page.waitForFunction(
+    ([list, allRows]) => list.scrollHeight > allRows,
+    [grid, (51 / 3) * height]
+  );
   await app.page.waitForFunction(() => {
     document.querySelector('[data-testid="item-grid"]').scrollTop += 400;
     return document.querySelector('[aria-label="Photo: the oldest"]');
   });
+
+  await app.search("frogs");
+  await app.page.waitForFunction((list) => list.scrollTop === 0, grid);
+});
+
+test("a selection keeps to its item when a search moves the tiles", async (t) => {
+  const app = await installWithPets(t);
+  await app.longPress(app.tiles.last());
+  await untilResults(app, "sad", 1);
+  assert.equal(await app.tiles.getAttribute("aria-checked"), "true");
+  await untilResults(app, "cat", 2);
+  assert.deepEqual(await app.tiles.evaluateAll((tiles) => tiles.map((tile) => tile.ariaChecked)), [
+    "false",
+    "true"
+  ]);
 });
 
 test("the grid never empties while a word is typed or composed", async (t) => {

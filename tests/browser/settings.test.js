@@ -25,10 +25,10 @@ test("premium: cancel, fail, buy, retag all, and keep the tags after it ends", a
     await app.text(message).waitFor();
   }
 
-  await app.page.context().setOffline(true);
+  await app.goOffline();
   await app.tap("Retag all");
   await app.role("progressbar", "Tagging").waitFor();
-  await app.page.context().setOffline(false);
+  await app.goOnline();
   await app.role("progressbar", "Tagging").waitFor({ state: "detached" });
 
   await app.tap("Manage subscription");
@@ -41,15 +41,14 @@ test("premium: cancel, fail, buy, retag all, and keep the tags after it ends", a
 
 test("the language follows the device until one is chosen, and tagging is told", async (t) => {
   const app = await rig.install(t, { locale: "de-AT" });
-  const root = () => app.page.evaluate(() => [document.documentElement.lang, document.dir]);
-  assert.deepEqual(await root(), ["de", "ltr"]);
+  await app.page.locator("html[lang=de][dir=ltr]").waitFor();
 
   await app.page.goto(`${rig.server.url}/language`);
   await app.role("radio", "العربية").click();
   await app.byId("search-input").waitFor();
   await app.page.reload();
   await app.byId("search-input").waitFor();
-  assert.deepEqual(await root(), ["ar", "rtl"]);
+  await app.page.locator("html[lang=ar][dir=rtl]").waitFor();
 
   await app.paste({ files: [await drawMeme("cat")] });
   const [request] = await Promise.all([

@@ -29,11 +29,11 @@ export default function driveApp(page) {
   }
 
   async function untilCount(id, count) {
-    if (count > 0)
-      await byId(id)
-        .nth(count - 1)
-        .waitFor();
-    await byId(id).nth(count).waitFor({ state: "detached" });
+    const all = byId(id);
+    do {
+      if (count > 0) await all.nth(count - 1).waitFor();
+      await all.nth(count).waitFor({ state: "detached" });
+    } while ((await all.count()) !== count);
   }
 
   return {
@@ -88,7 +88,28 @@ export default function driveApp(page) {
     /** What next reaches the share sheet of an app installed with `hasShareSheet`. */
     nextShared: async () =>
       (await page.waitForFunction(() => globalThis.shared.shift())).jsonValue(),
-    longPress: (locator) => locator.click({ delay: 800 }),
+    /** Holds until the selection starts: a busy page can see a timed release before its own timer. */
+    async longPress(tile) {
+      await tile.hover();
+      await page.mouse.down();
+      await shown(page.getByRole("toolbar")).waitFor();
+      await page.mouse.up();
+    },
+    /** Cuts the connection, once the page has the lexicon that it fetches after launch. */
+    async goOffline() {
+      await page.waitForFunction(() =>
+        performance.getEntriesByType("resource").some(({ name }) => name.includes("/lexicon."))
+      );
+      await page.context().setOffline(true);
+    },
+    goOnline: () => page.context().setOffline(false),
+    /** Holds the next tagging request back until the returned function is called. */
+    async holdTagging() {
+      let release;
+      const released = new Promise((resolve) => (release = resolve));
+      await page.route("**/tag", (route) => released.then(() => route.continue()), { times: 1 });
+      return release;
+    },
 
     /** The path of every file in the page's private storage, apart from the database's own. */
     mediaFiles: () =>
