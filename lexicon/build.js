@@ -7,6 +7,7 @@ import { LEXICON_FILE } from "./nodeLexicon.js";
 
 const SOURCES = [
   "lexicon",
+  "vocabulary/cues",
   "vocabulary/ideas",
   "vocabulary/labels",
   "services/search/lexicon",

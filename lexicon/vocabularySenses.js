@@ -3,6 +3,7 @@ import { targetOf } from "./entries.js";
 
 const SHORTEST_JOINED_NAME = 6;
 const MENTION = { ofName: 1, other: 0.5 };
+const CUE = { likely: 1, possible: 0.55 };
 
 export const contentWords = (text) =>
   targetOf(text)
@@ -41,16 +42,20 @@ export function addKinds(entries, ideas) {
   }
 }
 
-/** "bald" and "dojo" lead to a template whose other names or looks mention them. */
+/** "bald" and "dilemma" lead to an idea whose cues, other names or looks mention them. */
 export function addMentions(entries, ideas) {
   for (const idea of ideas) {
     const isName = idea.facet === "who";
+    const target = targetOf(idea.label);
+    const senseOf = (strength) => ({ kind: "related", language: "en", target, strength });
     const mention = (text, strength) => {
-      const sense = { kind: "related", language: "en", target: targetOf(idea.label), strength };
-      for (const word of contentWords(text ?? "")) entries.add(word, sense);
+      for (const word of contentWords(text ?? "")) entries.add(word, senseOf(strength));
     };
     for (const synonym of idea.synonyms) mention(synonym, isName ? MENTION.ofName : MENTION.other);
     mention(idea.looks, isName ? MENTION.ofName : MENTION.other);
     if (isName) mention(idea.broader, MENTION.ofName);
+    for (const [likelihood, strength] of Object.entries(CUE)) {
+      for (const cue of idea.cues[likelihood]) entries.add(cue, senseOf(strength));
+    }
   }
 }

@@ -3,6 +3,7 @@ import { LANGUAGES } from "../constants/languages.js";
 
 const IDEAS = new URL("ideas/", import.meta.url);
 const LABELS = new URL("labels/", import.meta.url);
+const CUES = new URL("cues/", import.meta.url);
 const SAME_AS_ENGLISH = "=";
 
 const listOf = (cell = "") => cell.split(",").filter(Boolean);
@@ -21,10 +22,16 @@ function wordsByLanguage(label, synonyms, cells = []) {
   return { en: [label, ...synonyms], ...Object.fromEntries(translated) };
 }
 
+const cellsByLabel = (url) => new Map(readRows(url).map(([label, ...cells]) => [label, cells]));
+
+const cuesOf = ([likely, possible] = []) => ({
+  likely: listOf(likely),
+  possible: listOf(possible)
+});
+
 function readFile(file) {
-  const translations = new Map(
-    readRows(new URL(file, LABELS)).map(([label, ...cells]) => [label, cells])
-  );
+  const translations = cellsByLabel(new URL(file, LABELS));
+  const cues = cellsByLabel(new URL(file, CUES));
   return readRows(new URL(file, IDEAS)).map(
     ([label, synonyms, looks, broader, rivals, flags, emoji]) => ({
       facet: file.split(/[-.]/)[0],
@@ -35,6 +42,7 @@ function readFile(file) {
       rivals: rivals || null,
       flags: listOf(flags),
       emoji: listOf(emoji),
+      cues: cuesOf(cues.get(label)),
       words: wordsByLanguage(label, listOf(synonyms), translations.get(label))
     })
   );

@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { crc32 } from "node:zlib";
 import { unit } from "../vectors.js";
 import { promptsOf } from "./prompts.js";
@@ -23,7 +23,8 @@ export function writeVectorFile(checkpoint, ideas, vectors) {
 
 /** `vectorOf(idea)` is a unit vector, or undefined for an idea that was edited since. */
 export function readVectorFile(checkpoint) {
-  const bytes = readFileSync(fileOf(checkpoint));
+  const file = fileOf(checkpoint);
+  const bytes = existsSync(file) ? readFileSync(file) : Buffer.alloc(NUMBER_BYTES);
   const width = bytes.readUInt32LE(0);
   const rows = new Map();
   for (let at = NUMBER_BYTES; at < bytes.length; at += NUMBER_BYTES + width) {

@@ -71,11 +71,20 @@ test("every idea has a label in every language", () => {
   );
 });
 
-test("every row of labels belongs to an idea and has one cell a language", () => {
-  const folder = new URL("../../../vocabulary/labels/", import.meta.url);
-  const rows = readdirSync(folder)
+function rowsIn(name) {
+  const folder = new URL(`../../../vocabulary/${name}/`, import.meta.url);
+  return readdirSync(folder)
     .flatMap((file) => readFileSync(new URL(file, folder), "utf8").trim().split("\n"))
     .map((line) => line.split("|"));
+}
+
+test("every row of cues belongs to an idea, and none has a barred word", () => {
+  const isWrong = ([label, ...cells]) => !byLabel.has(label) || anyOf(BARRED).test(cells.join());
+  assert.deepEqual(rowsIn("cues").filter(isWrong), []);
+});
+
+test("every row of labels belongs to an idea and has one cell a language", () => {
+  const rows = rowsIn("labels");
   const strays = rows.filter((row) => row.length !== LANGUAGES.length || !byLabel.has(row[0]));
   assert.deepEqual(
     strays.map(([label]) => label),
