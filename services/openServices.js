@@ -33,7 +33,7 @@ export async function openServices({ device, getLanguage, openManageScreen }) {
     }
   }
 
-  const search = createSearch(device);
+  const search = createSearch({ ...device, getLanguage });
   return {
     device,
     events,

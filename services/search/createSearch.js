@@ -5,9 +5,9 @@ import { createRecentSearches } from "./recentSearches.js";
 import { suggestTags } from "./suggestTags.js";
 import { topItems } from "./topItems.js";
 
-export function createSearch({ db, lexicon, clock }) {
+export function createSearch({ db, lexicon, clock, getLanguage = () => "en" }) {
   async function find({ query, mediaType, collectionId, limit }) {
-    const plan = await planQuery(db, await lexicon.open(), cutQuery(query));
+    const plan = await planQuery(db, await lexicon.open(), cutQuery(query), getLanguage());
     const top = await topItems(db, plan, { mediaType, collectionId, count: limit + 1 });
     return {
       results: await explainResults(db, top.slice(0, limit), plan),

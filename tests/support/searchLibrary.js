@@ -24,12 +24,12 @@ export async function insertItems(tx, items) {
 }
 
 /** The app's search over these items, oldest first, with no media files behind them. */
-export async function openSearchLibrary(items, { path, clock = Date } = {}) {
+export async function openSearchLibrary(items, { path, clock = Date, getLanguage } = {}) {
   const db = openNodeDatabase(path);
   await migrate(db);
   await db.transaction((tx) => insertItems(tx, items));
   await rebuildSearchIndex(db);
-  const search = createSearch({ db, lexicon, clock });
+  const search = createSearch({ db, lexicon, clock, getLanguage });
   async function idsFor(query, options) {
     const { results } = await search.find({ query, limit: items.length + 100, ...options });
     return results.map((result) => result.id);

@@ -63,8 +63,8 @@ function withoutFarFetched(closestFirst, termAt, size) {
  * `admits` it. A clause's `points` are [group, points] pairs, and an item's score is the sum over
  * the groups of the most points that it has in each.
  */
-export async function planQuery(db, lexicon, text) {
-  const query = readQuery(lexicon, text);
+export async function planQuery(db, lexicon, text, appLanguage) {
+  const query = readQuery(lexicon, text, appLanguage);
   const { words, terms } = query;
   if (!words.length) return { words, clauses: [] };
   const proposed = clausesOf(lexicon, query);

@@ -21,15 +21,20 @@ function countByLanguage(terms, phrases) {
 
 /**
  * Keeps the senses in the languages that explain most of the query: "hat" is filler in German and
- * "chat" a cat in French. English wins a tie, and the other languages' words are then doubtful.
+ * "chat" a cat in French. A tie goes to a label in the app's language, or else to English, and the
+ * other reading is then doubtful.
  */
-function inLikeliestLanguages(senses, counts) {
+function inLikeliestLanguages(senses, counts, appLanguage) {
   const most = Math.max(...senses.map((sense) => counts[sense.language]));
   const likeliest = senses.filter((sense) => counts[sense.language] === most);
+  const ownLabels = likeliest.filter(
+    ({ kind, language, way }) => kind === "label" && language === appLanguage && !way
+  );
   const isEnglish = likeliest.some((sense) => sense.language === "en" && !sense.way);
   const doubtful = (list) =>
     list.filter(isVocabulary).map((sense) => ({ ...sense, isDoubtful: true }));
   const english = senses.filter((sense) => sense.language === "en");
+  if (appLanguage !== "en" && ownLabels.length > 0) return [...ownLabels, ...doubtful(english)];
   if (isEnglish) {
     return [...english, ...doubtful(likeliest.filter(({ language }) => language !== "en"))];
   }
@@ -50,7 +55,7 @@ function isFiller(senses) {
  * Reads a query as `words`, the `terms` that they make, and further `phrases` that the lexicon knows.
  * Terms and phrases span `words[from]` up to `words[to]`.
  */
-export function readQuery(lexicon, query) {
+export function readQuery(lexicon, query, appLanguage) {
   const words = splitWords(query);
   const known = knownPhrases(lexicon, words);
   const segments = segment(words, known).map((term) => {
@@ -62,7 +67,7 @@ export function readQuery(lexicon, query) {
   const counts = countByLanguage(segments, known);
 
   const terms = segments.map((term) => {
-    const senses = inLikeliestLanguages(term.senses, counts);
+    const senses = inLikeliestLanguages(term.senses, counts, appLanguage);
     const text = joinWords(words.slice(term.from, term.to));
     const isLast = term.to === words.length;
     const isKnown = senses.some((sense) => !sense.way);

@@ -39,14 +39,25 @@ test("a packed lexicon gives back its senses and its keys by prefix", () => {
 
 test("in every language, an idea's label finds an item with only the English tag", async () => {
   const ideas = readVocabulary().filter((_, at) => at % 80 === 0);
+  let appLanguage;
   const { idsFor } = await openSearchLibrary(
-    ideas.map(({ label }) => ({ id: label, tags: [label] }))
+    ideas.map(({ label }) => ({ id: label, tags: [label] })),
+    { getLanguage: () => appLanguage }
   );
   const missed = [];
   for (const { label, words } of ideas) {
     for (const [language, [word]] of Object.entries(words)) {
+      appLanguage = language;
       if (!(await idsFor(word)).includes(label)) missed.push(`${language} ${word}: ${label}`);
     }
   }
   assert.deepEqual(missed, []);
+});
+
+test("a word that is also English is read in the app's language", async () => {
+  const items = ["bread", "in pain"].map((label) => ({ id: label, tags: [label] }));
+  const foundIn = async (language) =>
+    (await openSearchLibrary(items, { getLanguage: () => language })).idsFor("pain");
+  assert.deepEqual(await foundIn("en"), ["in pain"]);
+  assert.deepEqual((await foundIn("fr")).sort(), ["bread", "in pain"]);
 });
