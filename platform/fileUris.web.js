@@ -4,6 +4,3 @@ const RELEASE_DELAY_MS = 1000;
 
 // Revoking waits for another process, so it is kept out of the render that made it possible.
 export const releaseUri = (uri) => setTimeout(() => URL.revokeObjectURL(uri), RELEASE_DELAY_MS);
-
-/** While the result is kept, a picture at this address is drawn without being loaded again. */
-export const preloadPicture = (uri) => Object.assign(new Image(), { src: uri });

@@ -2,7 +2,7 @@ import { forEachChunk, MEGABYTE, readBlob } from "../services/media/bytes.js";
 
 // The library's files in the browser's private file system. A reference is a Blob.
 
-const ROOT = "files";
+export const ROOT = "files";
 const folders = new Map();
 
 function split(path) {

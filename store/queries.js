@@ -1,9 +1,11 @@
 import { createApi, fakeBaseQuery } from "@reduxjs/toolkit/query/react";
 import { refusalOf } from "./notice";
+import { openAhead } from "./useFileUri";
 
 const LIBRARY = "Library";
 // Whole rows of the grid.
 const PAGE_SIZE = 60;
+const FIRST_SCREEN = 18;
 const MOST_SENT_SHOWN = 3;
 
 async function findItems({ search, library }, request) {
@@ -56,12 +58,16 @@ export const pageAround = (position, filter) => ({
 });
 
 /** Reads what Library opens with, so that its first drawing is complete. */
-export const readFirstScreen = () => (dispatch) =>
-  Promise.all(
-    [["counts", {}], ["page", pageAround(0)], ["collections"]].map(([name, argument]) =>
-      dispatch(queries.endpoints[name].initiate(argument))
-    )
-  );
+export const readFirstScreen = () => (dispatch) => {
+  const read = (name, argument) => dispatch(queries.endpoints[name].initiate(argument));
+  return Promise.all([
+    read("page", pageAround(0)).then(({ data = [] }) =>
+      dispatch(openAhead(data.slice(0, FIRST_SCREEN)))
+    ),
+    read("counts", {}),
+    read("collections")
+  ]);
+};
 
 export const readAgain = () => queries.util.invalidateTags([LIBRARY]);
 

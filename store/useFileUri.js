@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from "react";
 import { useDispatch } from "react-redux";
-import { createUri, preloadPicture, releaseUri } from "../platform/fileUris";
+import { closeUri, openUri, preloadPicture } from "../platform/libraryUris";
 
 // Several screens' worth, so that a picture that moves within the grid never blinks.
 const MOST_KEPT = 400;
@@ -11,7 +11,7 @@ function forgetUnused() {
     if (entries.size <= MOST_KEPT) return;
     if (users > 0) continue;
     entries.delete(path);
-    opened.then((uri) => uri && releaseUri(uri));
+    opened.then((uri) => uri && closeUri(uri));
   }
 }
 
@@ -19,11 +19,7 @@ const open =
   (path) =>
   (_dispatch, _getState, { device }) => {
     const entry = entries.get(path) ?? { users: 0 };
-    // A file that is gone leaves its place empty.
-    entry.opened ??= device.files.reference(path).then(
-      (file) => (entry.uri = createUri(file)),
-      () => null
-    );
+    entry.opened ??= openUri(device.files, path).then((uri) => (entry.uri = uri));
     // Moves it to the end, which is forgotten last.
     entries.delete(path);
     entries.set(path, entry);
@@ -33,11 +29,11 @@ const open =
 
 const ahead = {};
 
-/** Loads pictures that are about to be shown, so that their first drawing has them. */
-export const openAhead = (paths) => (dispatch) => {
-  ahead.pictures = paths
-    .filter(Boolean)
-    .map((path) => dispatch(open(path)).opened.then((uri) => uri && preloadPicture(uri)));
+/** Loads the thumbnails of items about to be shown, so that their first drawing has them. */
+export const openAhead = (items) => async (dispatch) => {
+  const paths = items.flatMap((item) => item.thumbPath ?? []);
+  const uris = await Promise.all(paths.map((path) => dispatch(open(path)).opened));
+  ahead.pictures = uris.filter(Boolean).map(preloadPicture);
 };
 
 /** The address of a library file, once it is open. */

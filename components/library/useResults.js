@@ -27,7 +27,7 @@ function useLookUp(text, filter) {
   if (query !== text && !isFetching) setQuery(text);
 
   useEffect(() => {
-    if (page) dispatch(openAhead(page.items.slice(0, FIRST_SCREEN).map((item) => item.thumbPath)));
+    if (page) dispatch(openAhead(page.items.slice(0, FIRST_SCREEN)));
   }, [dispatch, page]);
 
   const showMore = useCallback(

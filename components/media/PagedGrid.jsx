@@ -19,38 +19,39 @@ const Results = createContext(null);
 
 const onlyData = ({ data }) => ({ data });
 
-function Row({ first, newest, size, height }) {
+const rowHeight = (size, hasResults) => size + TILE_GAP + (hasResults ? REASON_HEIGHT : 0);
+
+function Row({ first, newest, size }) {
   const results = use(Results);
   // Not the list's onEndReached, which is lost if scrolling stops before the last row is drawn.
   const showMore = first + COLUMNS >= results?.items.length ? results.showMore : undefined;
   useEffect(() => showMore?.(), [showMore]);
   const items = results ? results.items.slice(first, first + COLUMNS) : newest;
-  return <TileRow items={items} size={size} height={height} />;
+  return <TileRow items={items} size={size} height={rowHeight(size, results)} />;
 }
 
-const PagedRow = memo(function PagedRow({ first, filter, hasResults, ...shape }) {
+const PagedRow = memo(function PagedRow({ first, filter, isHidden, size }) {
   const request = pageAround(first, filter);
   const { data: page = [] } = usePageQuery(request, {
     selectFromResult: onlyData,
-    skip: hasResults
+    skip: isHidden
   });
   const start = first - request.offset;
-  return <Row first={first} newest={page.slice(start, start + COLUMNS)} {...shape} />;
+  return <Row first={first} newest={page.slice(start, start + COLUMNS)} size={size} />;
 });
 
 const Rows = memo(function Rows({ filter, hasResults, ...props }) {
   const size = useTileSize();
-  const height = size + TILE_GAP + (hasResults ? REASON_HEIGHT : 0);
   return (
     <Grid
-      rowHeight={height}
+      rowHeight={rowHeight(size, hasResults)}
       renderRow={(first) => (
         <PagedRow
           first={first}
           filter={filter}
-          hasResults={hasResults}
+          // The first page is held during a search anyway.
+          isHidden={hasResults && pageAround(first).offset > 0}
           size={size}
-          height={height}
         />
       )}
       {...props}

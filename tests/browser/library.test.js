@@ -70,6 +70,22 @@ test("a second tab waits, harms nothing, and carries on when the first closes", 
   await second.untilTagged(2);
 });
 
+test("tiles show their pictures after a reload, and the library opens even if they cannot", async (t) => {
+  const app = await rig.install(t);
+  await app.importFiles(await picture(1), await picture(2));
+  await app.untilTagged(2);
+  await app.page.reload();
+  await app.page.waitForFunction(() => {
+    const pictures = document.querySelectorAll('[data-testid="item-tile"] img');
+    return [...pictures].filter((image) => image.naturalWidth > 0).length === 2;
+  });
+
+  await app.page.context().route("**/addressWorker.js", (route) => route.abort());
+  await app.page.reload();
+  await app.untilCount("item-tile", 2);
+  assert.equal(await app.tiles.locator("img").count(), 0);
+});
+
 test("the browser is asked to keep the library", async (t) => {
   const beforeLoad = (page) =>
     page.addInitScript(() => {
