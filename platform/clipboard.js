@@ -1,6 +1,12 @@
 import { setImageAsync, setStringAsync } from "expo-clipboard";
+import { noteCopiedPicture } from "./copiedPicture.js";
 
-export async function copy({ url, reference }) {
-  await (url ? setStringAsync(url) : setImageAsync(await reference.base64()));
-  return url ? "copiedLink" : "copied";
+export async function copy({ url, reference, itemId }) {
+  if (url) {
+    await setStringAsync(url);
+    return "copiedLink";
+  }
+  await setImageAsync(await reference.base64());
+  noteCopiedPicture(itemId);
+  return "copied";
 }

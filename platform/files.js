@@ -4,6 +4,7 @@ import { Image } from "expo-image";
 import { TEMPORARY_FOLDER } from "../services/library/createStorage.js";
 import { MEGABYTE } from "../services/media/bytes.js";
 import Refusal from "../services/Refusal.js";
+import { forgetCopiedPicture } from "./copiedPicture.js";
 import {
   consume,
   libraryFolder,
@@ -103,7 +104,8 @@ const isOurCopy = (uri) =>
     plainPath(uri).startsWith(plainPath(folder.uri).replace(/\/?$/, "/"))
   );
 
-async function forgetCachedPictures() {
+async function forgetCachedPictures(deletedIds) {
+  await forgetCopiedPicture(deletedIds);
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
@@ -146,7 +148,7 @@ export default {
   },
 
   async clearCaches() {
-    await forgetCachedPictures();
+    await forgetCachedPictures([]);
     removeWhatCanGo([...Paths.cache.list(), ...shareExtensionCopies()]);
   }
 };

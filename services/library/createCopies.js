@@ -28,7 +28,7 @@ export default function createCopies({ device, storage }) {
     const reference = isOriginal
       ? await storage.writing(() => files.lend(item.localPath, path))
       : await writeCopy(path, await render(item, makeStill));
-    return { reference, name, mimeType };
+    return { reference, name, mimeType, itemId: item.id };
   }
 
   /** Calls `work` with references to the item's zero to three JPEG frames, then removes them. */

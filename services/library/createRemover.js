@@ -58,7 +58,7 @@ export default function createRemover({ device, events, storage }) {
     await storage.removeLoose(paths);
     for (const id of ids) await files.remove(storage.temporaryPath(id));
     await storage.removeExports();
-    await files.forgetCachedPictures();
+    await files.forgetCachedPictures(ids);
     await scrubIfQuick(db);
   }
 

@@ -79,6 +79,12 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
+  async text() {
+    return fs.readFileSync(this.path, "utf8");
+  }
+  async base64() {
+    return fs.readFileSync(this.path, "base64");
+  }
   async copy(target, { overwrite = false } = {}) {
     fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
     if (this.uri.startsWith(PIPE)) target.write("");

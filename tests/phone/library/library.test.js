@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { openDatabaseAsync } from "expo-sqlite";
 import { createVideoPlayer } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
+import { copy } from "../../../platform/clipboard.js";
 import { openDevice } from "../../../platform/device.js";
 import { createEvents } from "../../../services/events.js";
 import { openLibrary } from "../../../services/library/openLibrary.js";
@@ -12,6 +13,7 @@ import { fs, load } from "./node.js";
 jest.mock("expo-file-system", () => require("./fakeFileSystem.js"));
 jest.mock("expo-file-system/legacy", () => require("./fakeFileSystem.js"));
 jest.mock("expo-image-manipulator", () => require("./fakeManipulator.js"));
+jest.mock("expo-clipboard", () => ({ setImageAsync: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-video", () => ({ createVideoPlayer: jest.fn() }));
 jest.mock("expo-video-thumbnails", () => ({ getThumbnailAsync: jest.fn() }));
@@ -189,4 +191,18 @@ test("an export survives erasing everything, and imports again", async () => {
 
   const { savedIds } = await library.importArchive(backup);
   expect(await library.getItems(savedIds)).toMatchObject([{ fingerprint: item.fingerprint }]);
+});
+
+test("the clipboard's copy of a picture goes with its item, and not with another", async () => {
+  const { item: copied } = await library.save(shared(await numberedPicture(1)));
+  const { item: other } = await library.save(shared(await numberedPicture(2)));
+  await copy(await library.copyForSending(copied, { asStill: true }));
+  const clipboard = new Directory(Paths.cache, ".clipboard");
+  clipboard.create();
+  place(`${clipboard.uri}copied_image.png`, "pixels");
+
+  await library.deleteItems([other.id]);
+  expect(clipboard.list()).toHaveLength(1);
+  await library.deleteItems([copied.id]);
+  expect(filesUnder(Paths.cache.path)).toEqual([]);
 });
