@@ -1,6 +1,6 @@
-import { probability } from "../../server/tagger/choice/confidence.js";
+import { chanceOf, weigh } from "../../server/tagger/choice/confidence.js";
 
-const STEPS = 10;
+const STEPS = 8;
 const RIDGE = 1;
 
 /** Gauss-Jordan on rows that end in the right-hand side. The matrix is positive definite. */
@@ -14,24 +14,29 @@ function solve(rows) {
   return rows.map((row, i) => row.at(-1) / row[i]);
 }
 
-/** Ridge logistic regression by Newton's method, from `{ features, isTrue }` to a weight a feature. */
+/**
+ * Ridge logistic regression by Newton's method, from `{ features, isTrue, weight?, offset? }` to a
+ * weight a feature.
+ */
 export function fitLogistic(examples) {
   const names = [...new Set(examples.flatMap(({ features }) => Object.keys(features)))].sort();
+  const places = examples.map(({ features }) => Object.keys(features).map((n) => names.indexOf(n)));
   const weights = Object.fromEntries(names.map((name) => [name, 0]));
   for (let step = 0; step < STEPS; step++) {
-    const rows = names.map((name) => [
-      ...names.map((other) => (other === name ? RIDGE : 0)),
-      -RIDGE * weights[name]
-    ]);
-    for (const { features, isTrue } of examples) {
-      const chance = probability(weights, features);
-      const values = names.map((name) => features[name] ?? 0);
-      rows.forEach((row, i) => {
-        values.forEach((value, j) => (row[j] += chance * (1 - chance) * values[i] * value));
-        row[names.length] += (isTrue - chance) * values[i];
+    const rows = names.map((name) =>
+      Float64Array.of(...names.map((other) => (other === name ? RIDGE : 0)), -RIDGE * weights[name])
+    );
+    examples.forEach(({ features, isTrue, weight = 1, offset = 0 }, at) => {
+      const chance = chanceOf(offset + weigh(weights, features));
+      const values = Object.values(features);
+      places[at].forEach((place, i) => {
+        const row = rows[place];
+        const curve = weight * chance * (1 - chance) * values[i];
+        places[at].forEach((other, j) => (row[other] += curve * values[j]));
+        row[names.length] += weight * (isTrue - chance) * values[i];
       });
-    }
+    });
     solve(rows).forEach((change, i) => (weights[names[i]] += change));
   }
-  return Object.fromEntries(names.map((name) => [name, Number(weights[name].toFixed(3))]));
+  return weights;
 }

@@ -6,7 +6,7 @@ export function dot(a, b) {
   return sum;
 }
 
-function addTo(sum, vector, factor) {
+export function addTo(sum, vector, factor) {
   for (let i = 0; i < sum.length; i++) sum[i] += factor * vector[i];
   return sum;
 }

@@ -2,21 +2,24 @@ import { createIdeaSpace } from "../ideas/createIdeaSpace.js";
 import { TIERS } from "../tiers.js";
 import { readCalibration } from "./calibration.js";
 import { chooseIdeas } from "./chooseIdeas.js";
-import { withConfidence } from "./confidence.js";
-import { gatherEvidence } from "./evidence.js";
+import { overAllViews, withConfidence } from "./confidence.js";
+import { createEvidenceGatherer } from "./evidence.js";
 import { writtenIdeas } from "./writtenIdeas.js";
 
 /** Ranks the ideas for an item. `caption` and `title` are the ideas that those texts mention. */
 export function createChooser(ideas, tier) {
   const { checkpoints, floor } = TIERS[tier];
-  const { weights, meanPicture } = readCalibration(tier);
-  const space = createIdeaSpace(ideas, checkpoints);
+  const calibration = readCalibration(tier);
+  const { meanPicture, worths } = calibration;
+  const gatherEvidence = createEvidenceGatherer(createIdeaSpace(ideas, checkpoints), meanPicture);
   const textOnly = ideas.find(({ label }) => label === "text only");
 
-  function seenIdeas(vectors, mentions) {
-    if (vectors.length === 0) return [];
-    return withConfidence(gatherEvidence({ space, meanPicture }, vectors, mentions), weights);
-  }
+  const seenIdeas = (views, mentions) =>
+    overAllViews(
+      views.map((view) => withConfidence(gatherEvidence(view, mentions), view, calibration))
+    );
+
+  const worthOf = ({ label, facet }) => worths.byLabel.get(label) ?? worths.byFacet.get(facet);
 
   return function choose({ vectors, hasText, caption, title }) {
     const isTextOnly = hasText && vectors.length === 0;
@@ -26,6 +29,9 @@ export function createChooser(ideas, tier) {
       ...writtenIdeas(title, { isOnlyEvidence: true }),
       ...(isTextOnly ? [{ idea: textOnly, score: 0, confidence: 0.9 }] : [])
     ];
-    return chooseIdeas(candidates, floor);
+    return chooseIdeas(
+      candidates.map((each) => ({ ...each, worth: worthOf(each.idea) })),
+      floor
+    );
   };
 }

@@ -2,9 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { LANGUAGES } from "../../../constants/languages.js";
-import { fitLogistic } from "../../../scripts/calibration/fitLogistic.js";
 import { chooseIdeas, FLOORS } from "../../../server/tagger/choice/chooseIdeas.js";
-import { probability, withConfidence } from "../../../server/tagger/choice/confidence.js";
+import {
+  chanceOf,
+  overAllViews,
+  withConfidence
+} from "../../../server/tagger/choice/confidence.js";
 import { createMentionFinder } from "../../../server/tagger/choice/mentions.js";
 import { nameTags } from "../../../server/tagger/choice/nameTags.js";
 import { writtenIdeas } from "../../../server/tagger/choice/writtenIdeas.js";
@@ -18,11 +21,11 @@ const ideas = linkIdeas(readVocabulary());
 const findMentions = createMentionFinder(ideas);
 const ideaOf = (label) => ideas.find((idea) => idea.label === label);
 const labelsOf = (list) => list.map(({ idea }) => idea.label);
-const seen = (label, confidence, score = 2, facetLead = 0) => ({
+const seen = (label, confidence, score = 2, worth = 1) => ({
   idea: ideaOf(label),
   confidence,
   score,
-  features: { facetLead }
+  worth
 });
 const choose = (...candidates) => labelsOf(chooseIdeas(candidates, FLOOR));
 
@@ -33,7 +36,7 @@ const candidates = fc.array(
     idea: fc.oneof(fc.constantFrom(...crowded), fc.constantFrom(...ideas)),
     confidence: fc.double({ min: 0, max: 1, noNaN: true }),
     score: fc.double({ min: -2, max: 6, noNaN: true }),
-    features: fc.record({ facetLead: fc.constantFrom(0, 1) })
+    worth: fc.double({ min: 0, max: 5, noNaN: true })
   }),
   { maxLength: 80, size: "max" }
 );
@@ -78,19 +81,40 @@ test("the plain word stands in for an unsure detail, and a sure detail replaces 
 });
 
 test("a broader idea is as sure as the surest under it", () => {
-  const evidence = [
-    { ...seen("pug"), features: { x: 3 } },
-    { ...seen("dog"), features: { x: -3 } }
-  ];
-  const [pug, dog] = withConfidence(evidence, { others: { x: 1 } });
+  const [pug, dog] = overAllViews([[seen("pug", 0.9), seen("dog", 0.1)]]);
   assert.equal(dog.confidence, pug.confidence);
+});
+
+test("what one frame shows clearly counts, but less than what all show", () => {
+  const frames = [0.95, 0, 0].map((chance) => [seen("pizza", chance), seen("hat", 0.95)]);
+  const [pizza, hat] = overAllViews(frames);
+  assert.ok(FLOOR < pizza.confidence && pizza.confidence < hat.confidence);
+});
+
+test("an idea's probe adds to the common weights, and an idea needs none", () => {
+  const evidence = ["hat", "car"].map((label) => ({ idea: ideaOf(label), features: { score: 2 } }));
+  const calibration = {
+    weights: { others: { score: 0.5 } },
+    meanPicture: Float32Array.of(0.5, 0),
+    probes: new Map([["hat", { bias: -1, vector: Float32Array.of(4, 9) }]])
+  };
+  const rated = withConfidence(evidence, Float32Array.of(1, 0), calibration);
+  assert.deepEqual(
+    rated.map(({ confidence }) => confidence),
+    [chanceOf(2), chanceOf(1)]
+  );
+});
+
+test("of equally sure tags, the one that helps search more comes first", () => {
+  assert.deepEqual(choose(seen("man", 0.9, 2, 0.5), seen("pizza", 0.9, 2, 3)), ["pizza", "man"]);
+  assert.deepEqual(choose(seen("hat", 0.9, 1), seen("pizza", 0.9, 4)), ["pizza", "hat"]);
 });
 
 test("a careful idea needs a strong match that nothing else beats", () => {
   assert.deepEqual(choose(seen("monkey", 0.9, 4)), ["monkey"]);
   assert.deepEqual(choose(seen("monkey", 0.6, 4)), []);
   assert.deepEqual(choose(seen("monkey", 0.9, 2)), []);
-  assert.deepEqual(choose(seen("monkey", 0.9, 4, 0.1), seen("man", 0.7)), ["man"]);
+  assert.deepEqual(choose(seen("monkey", 0.9, 4), seen("man", 0.7, 4.1)), ["man"]);
 });
 
 test("with nothing sure, one fair guess is given", () => {
@@ -119,14 +143,4 @@ test("a caption band is painted out and cut off; a frame that is all text gives 
   assert.deepEqual(views(), []);
   scribble(40, 100);
   assert.deepEqual(views()[0].region, { left: 0, top: 40, width: 100, height: 60 });
-});
-
-test("the fitted chances are the observed shares", () => {
-  const examples = Array.from({ length: 2000 }, (_, i) => ({
-    features: { base: 1, strong: i % 2 },
-    isTrue: (i >> 1) % 10 < (i % 2 ? 9 : 2)
-  }));
-  const weights = fitLogistic(examples);
-  assert.ok(Math.abs(probability(weights, { base: 1 }) - 0.2) < 0.01);
-  assert.ok(Math.abs(probability(weights, { base: 1, strong: 1 }) - 0.9) < 0.01);
 });
