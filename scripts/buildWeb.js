@@ -10,7 +10,7 @@ import { exitOnFailure, ROOT, runStep } from "./runStep.js";
 const WEB_DIR = join(ROOT, "dist");
 const STAMP = ".sources";
 const SOURCES = `app assets components constants lexicon locales platform public services store
-  vocabulary app.json app.config.js babel.config.js metro.config.js package-lock.json
+  vocabulary app.json app.config.js babel.config.cjs metro.config.js package-lock.json
   scripts/buildWeb.js`.split(/\s+/);
 const ALREADY_COMPRESSED = /\.(png|jpe?g|gif|webp|woff2?|mp4|webm)$/;
 // The highest quality, 11, would make the build wait for little gain.
