@@ -138,7 +138,7 @@ test("no word is a slur, an insult, sexual, or a guess at who someone is", () =>
 
 test("ideas that demean a person when they are wrong are marked careful", () => {
   const demeaning = ["monkey", "gorilla", "chimpanzee", "orangutan", "pig", "thief", "prisoner",
-    "gangster", "prison", "fried chicken", "watermelon", "banana"]; // prettier-ignore
+    "gangster", "prison", "fried chicken", "watermelon", "banana", "clueless"]; // prettier-ignore
   assert.deepEqual(
     demeaning.filter((label) => !byLabel.get(label).flags.includes("careful")),
     []
