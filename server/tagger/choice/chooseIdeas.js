@@ -13,12 +13,16 @@ const ALIKE = { names: 0.5, others: 0.7 };
 const SALIENCE = 0.4;
 
 const isCareful = (idea) => [idea, ...idea.ancestors].some((each) => each.isCareful);
+// "Lazy" or "greedy" judges whoever is shown, and no picture proves it.
+const judgesCharacter = (idea) =>
+  idea.facet === "mood" && idea.isCareful && idea.flags.includes("subtle");
 const likeness = (a, b) => (a.direction && b.direction ? dot(a.direction, b.direction) : 0);
 
 // A careful idea must also be unmistakable: a strong match that no stranger of its facet beats.
 function isSureEnough({ idea, confidence, score }, candidates, floor) {
   if (confidence < (idea.isName ? Math.max(floor, FLOORS.name) : floor)) return false;
   if (!isCareful(idea)) return true;
+  if (judgesCharacter(idea)) return false;
   const beatsIt = (other) =>
     other.score > score && other.idea.facet === idea.facet && !areKin(idea, other.idea);
   return confidence >= FLOORS.careful && score >= CAREFUL_SCORE && !candidates.some(beatsIt);

@@ -117,6 +117,13 @@ test("a careful idea needs a strong match that nothing else beats", () => {
   assert.deepEqual(choose(seen("monkey", 0.9, 4), seen("man", 0.7, 4.1)), ["man"]);
 });
 
+test("no evidence makes a tag of a judgement of character", () => {
+  for (const label of ["lazy", "clueless", "arrogant", "greedy"]) {
+    assert.deepEqual(choose(seen(label, 1, 6)), []);
+    assert.deepEqual(choose(seen(label, 1, 6), seen("couch", 0.6)), ["couch"]);
+  }
+});
+
 test("with nothing sure, one fair guess is given", () => {
   assert.deepEqual(choose(seen("hat", 0.45), seen("car", 0.35)), ["hat"]);
   assert.deepEqual(choose(seen("hat", 0.1)), []);
